@@ -1,0 +1,38 @@
+import { countDataDecimals } from "./dataDecimals";
+import { applyDecimalMark, type DecimalMark } from "./decimalMark";
+
+/** Two spaces, because one space between three-digit values reads as a thousands mark. */
+const VALUE_SEPARATOR = "  ";
+
+/** Formats `value` so that it parses back exactly, zero-padded to `paddedDecimals`. Null is blank. */
+export function formatDraftNumber(
+  value: number | null,
+  decimalMark: DecimalMark,
+  paddedDecimals = 0,
+): string {
+  if (value === null) return "";
+  const paddedText = value.toFixed(paddedDecimals);
+  return applyDecimalMark(
+    Number(paddedText) === value ? paddedText : String(value),
+    decimalMark,
+  );
+}
+
+/** Formats `values` so that `parseNumberList` returns them exactly. */
+export function formatDraftList(
+  values: number[],
+  decimalMark: DecimalMark,
+  valuesPerLine = 5,
+): string {
+  const decimals = countDataDecimals(values);
+  const tokens = values.map((value) =>
+    formatDraftNumber(value, decimalMark, decimals),
+  );
+  const lines: string[] = [];
+  for (let start = 0; start < tokens.length; start += valuesPerLine) {
+    lines.push(
+      tokens.slice(start, start + valuesPerLine).join(VALUE_SEPARATOR),
+    );
+  }
+  return lines.join("\n");
+}

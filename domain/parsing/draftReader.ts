@@ -1,0 +1,100 @@
+import type { DecimalMark } from "@/domain/formatting/decimalMark";
+import { capitalize, formatQuantity } from "@/domain/formatting/phrases";
+
+import type { FieldResult } from "./fieldResult";
+import { parseListField } from "./parseListField";
+import { parseCountField, parseNumberField } from "./parseNumberField";
+
+/** Messages keyed by field name. */
+export type FieldErrors = Partial<Record<string, string>>;
+
+export interface ParseFailure {
+  status: "invalid";
+  errors: FieldErrors;
+}
+
+export type ParseResult<Inputs> =
+  { status: "ok"; inputs: Inputs } | ParseFailure;
+
+/**
+ * Reads the fields of one draft and collects the first error of each. A read
+ * returns null when the field is invalid, or optional and blank. `noun` names
+ * the field in messages, as in "the lot size".
+ */
+export class DraftReader {
+  private readonly errors: FieldErrors = {};
+
+  constructor(private readonly decimalMark: DecimalMark) {}
+
+  addError(field: string, message: string): null {
+    this.errors[field] ??= message;
+    return null;
+  }
+
+  hasErrors(): boolean {
+    return Object.keys(this.errors).length > 0;
+  }
+
+  getFailure(): ParseFailure {
+    return { status: "invalid", errors: this.errors };
+  }
+
+  readOptionalNumber(field: string, text: string): number | null {
+    if (text.trim() === "") return null;
+    return this.unwrapResult(field, parseNumberField(text, this.decimalMark));
+  }
+
+  readNumber(field: string, text: string, noun: string): number | null {
+    return (
+      this.readOptionalNumber(field, text) ??
+      this.addError(field, `Enter ${noun}.`)
+    );
+  }
+
+  readPositiveNumber(field: string, text: string, noun: string): number | null {
+    const value = this.readNumber(field, text, noun);
+    if (value === null || value > 0) return value;
+    return this.addError(field, `${capitalize(noun)} must be more than 0.`);
+  }
+
+  readOptionalCount(field: string, text: string): number | null {
+    if (text.trim() === "") return null;
+    return this.unwrapResult(field, parseCountField(text, this.decimalMark));
+  }
+
+  readCount(
+    field: string,
+    text: string,
+    noun: string,
+    minimum = 0,
+  ): number | null {
+    const count = this.readOptionalCount(field, text);
+    if (count === null) return this.addError(field, `Enter ${noun}.`);
+    if (count >= minimum) return count;
+    return this.addError(
+      field,
+      `${capitalize(noun)} must be at least ${minimum}.`,
+    );
+  }
+
+  readList(field: string, text: string, minimumCount: number): number[] | null {
+    const values = this.unwrapResult(
+      field,
+      parseListField(text, this.decimalMark),
+    );
+    if (values === null || values.length >= minimumCount) return values;
+    return this.addError(
+      field,
+      `Enter at least ${formatQuantity(minimumCount, "value")}.`,
+    );
+  }
+
+  private unwrapResult<Value>(
+    field: string,
+    result: FieldResult<Value>,
+  ): Value | null {
+    return result.status === "ok"
+      ? result.value
+      : this.addError(field, result.message);
+  }
+}
