@@ -1,0 +1,8 @@
+/** Stored in every record: an id is never renamed or removed. */
+export const TOOL_IDS = ["capability"] as const;
+
+export type ToolId = (typeof TOOL_IDS)[number];
+
+export function isToolId(value: unknown): value is ToolId {
+  return TOOL_IDS.some((toolId) => toolId === value);
+}
