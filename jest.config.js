@@ -13,7 +13,14 @@ function createScreenProject(platform) {
     transform: {
       "\\.[jt]sx?$": [
         "babel-jest",
-        { caller: { name: "metro", bundler: "metro", platform } },
+        {
+          caller: {
+            name: "metro",
+            bundler: "metro",
+            platform,
+            supportsReactCompiler: true,
+          },
+        },
       ],
     },
     transformIgnorePatterns: [

@@ -8,7 +8,12 @@ export function countDecimalsForDigits(
   digitCount: number,
 ): number {
   if (value === 0) return 0;
-  return Math.max(0, digitCount - 1 - Math.floor(Math.log10(Math.abs(value))));
+  return Math.max(
+    0,
+    digitCount -
+      1 -
+      Math.floor(Math.log10(Math.abs(Number(value.toPrecision(digitCount))))),
+  );
 }
 
 /**

@@ -1,3 +1,5 @@
+import { splitIntoChunks } from "@/domain/arrays";
+
 import { countDataDecimals } from "./dataDecimals";
 import { applyDecimalMark, type DecimalMark } from "./decimalMark";
 
@@ -18,6 +20,10 @@ export function formatDraftNumber(
   );
 }
 
+export function joinTokenRows(rows: string[][]): string {
+  return rows.map((tokens) => tokens.join(VALUE_SEPARATOR)).join("\n");
+}
+
 /** Formats `values` so that `parseNumberList` returns them exactly. */
 export function formatDraftList(
   values: number[],
@@ -28,11 +34,5 @@ export function formatDraftList(
   const tokens = values.map((value) =>
     formatDraftNumber(value, decimalMark, decimals),
   );
-  const lines: string[] = [];
-  for (let start = 0; start < tokens.length; start += valuesPerLine) {
-    lines.push(
-      tokens.slice(start, start + valuesPerLine).join(VALUE_SEPARATOR),
-    );
-  }
-  return lines.join("\n");
+  return joinTokenRows(splitIntoChunks(tokens, valuesPerLine));
 }

@@ -3,14 +3,16 @@ import { formatDraftNumber } from "./draftText";
 import type { NumberFormatter } from "./numberFormatter";
 
 const MIN_SPREAD_DIGITS = 2;
+const MIN_SIGMA_DIGITS = 3;
 
 /** Formats figures in the unit of a data set. */
 export interface MeasurementFormatter {
-  unit: string;
   /** A mean or control limit: at least the decimals of the data. */
   formatValue: (value: number) => string;
-  /** A sigma, range or distance: also at least two significant digits. */
+  /** A distance in a sentence: also at least two significant digits. */
   formatSpread: (value: number) => string;
+  /** A sigma that a reader may calculate with: three significant digits, and the unit. */
+  formatSigma: (value: number) => string;
   /** A number that the user entered, such as a limit: never rounded. */
   formatExact: (value: number) => string;
   appendUnit: (text: string) => string;
@@ -23,16 +25,20 @@ export function createMeasurementFormatter(
 ): MeasurementFormatter {
   const dataDecimals = countDataDecimals(values);
   const decimals = Math.max(formatter.decimals, dataDecimals);
+  const formatWithDigits = (value: number, digitCount: number): string =>
+    formatter.formatFixed(
+      value,
+      Math.max(decimals, countDecimalsForDigits(value, digitCount)),
+    );
+  const appendUnit = (text: string): string =>
+    unit === "" ? text : `${text}\u00A0${unit}`;
   return {
-    unit,
     formatValue: (value) => formatter.formatFixed(value, decimals),
-    formatSpread: (value) =>
-      formatter.formatFixed(
-        value,
-        Math.max(decimals, countDecimalsForDigits(value, MIN_SPREAD_DIGITS)),
-      ),
+    formatSpread: (value) => formatWithDigits(value, MIN_SPREAD_DIGITS),
+    formatSigma: (value) =>
+      appendUnit(formatWithDigits(value, MIN_SIGMA_DIGITS)),
     formatExact: (value) =>
       formatDraftNumber(value, formatter.decimalMark, dataDecimals),
-    appendUnit: (text) => (unit === "" ? text : `${text}\u00A0${unit}`),
+    appendUnit,
   };
 }

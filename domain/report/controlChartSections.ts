@@ -1,5 +1,6 @@
 import type { MeasurementFormatter } from "@/domain/formatting/measurementFormatter";
 import {
+  capitalize,
   formatNumberedItems,
   formatQuantity,
 } from "@/domain/formatting/phrases";
@@ -50,6 +51,18 @@ export function describeViolations({
     (rule) =>
       `${rule}, ${RULE_DESCRIPTIONS[rule]}: ${formatNumberedItems(pointNoun, violations[rule])}`,
   );
+}
+
+/** Returns the number, value and violated rules of `chart.points[index]`. */
+export function describePoint(chart: ControlChart, index: number): string {
+  const pointNumber = chart.firstPointNumber + index;
+  const rules = RULE_IDS.filter((rule) =>
+    chart.violations[rule].includes(pointNumber),
+  );
+  return [
+    `${capitalize(chart.pointNoun)} ${pointNumber}: ${chart.formatValue(chart.points[index])}`,
+    ...rules.map((rule) => `${rule}, ${RULE_DESCRIPTIONS[rule]}`),
+  ].join(" · ");
 }
 
 function summarizeChart(chart: ControlChart): string {

@@ -1,5 +1,7 @@
 import { gammaln } from "jstat";
 
+import { splitIntoChunks } from "@/domain/arrays";
+
 import { CONTROL_CHART_CONSTANTS } from "./controlChartConstants";
 import {
   calculateMean,
@@ -12,11 +14,9 @@ export function splitIntoSubgroups(
   values: number[],
   subgroupSize: number,
 ): number[][] {
-  const subgroups: number[][] = [];
-  for (let end = subgroupSize; end <= values.length; end += subgroupSize) {
-    subgroups.push(values.slice(end - subgroupSize, end));
-  }
-  return subgroups;
+  return splitIntoChunks(values, subgroupSize).filter(
+    (subgroup) => subgroup.length === subgroupSize,
+  );
 }
 
 export function calculateMovingRanges(values: number[]): number[] {

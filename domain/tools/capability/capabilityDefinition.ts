@@ -25,6 +25,7 @@ export const capabilityDefinition: ToolDefinition<
   CapabilityInputs,
   CapabilityOutputs
 > = {
+  id: "capability",
   emptyDraft: EMPTY_CAPABILITY_DRAFT,
   sampleLabel: "Bore Ø25, line 2",
   sampleInputs: CAPABILITY_SAMPLE_INPUTS,

@@ -11,16 +11,16 @@ export const CAPABILITY_FORMULA_PAGE: FormulaPage = {
       formulas: [
         {
           name: "If the process were centred",
-          terms: ["Cp =", { numerator: "USL − LSL", denominator: "6 σw" }],
+          terms: ["Cp =", { numerator: "USL − LSL", denominator: "6σ" }],
           note: "Needs both limits. With one limit it reads n/a.",
         },
         {
           name: "Where it runs now",
           terms: [
             "Cpk =",
-            { numerator: "min(USL − μ, μ − LSL)", denominator: "3 σw" },
+            { numerator: "min(USL − μ, μ − LSL)", denominator: "3σ" },
           ],
-          note: "With one limit, only that side counts. Pp and Ppk are the same two formulas with s in place of σw.",
+          note: "With one limit, only that side counts. Pp and Ppk are the same two formulas with s in place of σ.",
         },
         {
           name: "Against a target",
@@ -40,12 +40,12 @@ export const CAPABILITY_FORMULA_PAGE: FormulaPage = {
       formulas: [
         {
           name: "Short term, from subgroups",
-          terms: ["σw =", { numerator: "average range", denominator: "d2" }],
+          terms: ["σ =", { numerator: "average range", denominator: "d2" }],
         },
         {
           name: "Short term, from single readings",
           terms: [
-            "σw =",
+            "σ =",
             { numerator: "average moving range", denominator: "1.128" },
           ],
           note: "A moving range is the gap between one value and the next, so the order matters.",
@@ -90,7 +90,7 @@ export const CAPABILITY_FORMULA_PAGE: FormulaPage = {
         "The sample data: 125 bores in subgroups of 5, with limits of 24.950 and 25.050 mm.",
       steps: [
         "The average μ is 25.0134 mm and the average range is 0.02368 mm.",
-        "σw = 0.02368 / 2.326 = 0.01018 mm.",
+        "σ = 0.02368 / 2.326 = 0.01018 mm.",
         "Cp = 0.100 / (6 × 0.01018) = 1.64.",
         "The upper limit is nearer, so Cpk = (25.050 − 25.0134) / (3 × 0.01018) = 1.20, which is marginal.",
       ],
@@ -128,7 +128,7 @@ export const CAPABILITY_FORMULA_PAGE: FormulaPage = {
         { symbol: "LSL, USL", meaning: "Lower and upper specification limits" },
         { symbol: "T", meaning: "Target" },
         { symbol: "x, μ", meaning: "One value, and the average of all values" },
-        { symbol: "σw", meaning: "Short-term sigma, from within subgroups" },
+        { symbol: "σ", meaning: "Short-term sigma, from within subgroups" },
         { symbol: "s", meaning: "Overall sigma, from all values" },
         {
           symbol: "N, k, n",

@@ -15,7 +15,7 @@ import { MIN_NORMALITY_VALUE_COUNT } from "../normality";
 import { MIN_STABILITY_VALUE_COUNT } from "../stability";
 import { MIN_CONFIRMING_VALUE_COUNT } from "../verdict";
 import { getOutliers } from "./invalidModelAdvice";
-import { formatDistance, type Study } from "./study";
+import { formatGaugeStep, type Study } from "./study";
 
 function describeStableStudy(
   { inputs, outputs }: Study,
@@ -86,7 +86,7 @@ function buildNormalityCheck(study: Study): Check {
     };
   }
   const pValue = study.formatter.formatPValue(normality.pValue);
-  const step = formatDistance(study, resolution);
+  const step = formatGaugeStep(study, resolution);
   switch (normality.status) {
     case "normal":
       return {

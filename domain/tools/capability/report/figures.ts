@@ -7,7 +7,7 @@ import type { MetricsSection, TableSection } from "@/domain/report/report";
 import { classifyIndex } from "../bands";
 import type { ExpectedPpm, Interval } from "../capabilitySchemas";
 import { BAND_LABELS } from "../labels";
-import { formatDistance, formatPosition, type Study } from "./study";
+import { formatPosition, type Study } from "./study";
 
 export function buildIndexMetrics({
   outputs,
@@ -73,7 +73,7 @@ function buildShapeRows({ outputs, formatter }: Study): string[][] {
 }
 
 export function buildFiguresTable(study: Study): TableSection {
-  const { outputs, formatter } = study;
+  const { outputs, formatter, measurement } = study;
   const { intervals } = outputs;
   const { formatStatistic } = formatter;
   return {
@@ -84,9 +84,9 @@ export function buildFiguresTable(study: Study): TableSection {
       ["Average", formatPosition(study, outputs.mean)],
       [
         "Sigma, short term (within)",
-        formatDistance(study, outputs.sigmaWithin),
+        measurement.formatSigma(outputs.sigmaWithin),
       ],
-      ["Sigma, overall", formatDistance(study, outputs.sigmaOverall)],
+      ["Sigma, overall", measurement.formatSigma(outputs.sigmaOverall)],
       ["Cp, 95% interval", formatInterval(intervals.cp, formatter)],
       ["Cpk, 95% interval", formatInterval(intervals.cpk, formatter)],
       ["Pp, 95% interval", formatInterval(intervals.pp, formatter)],

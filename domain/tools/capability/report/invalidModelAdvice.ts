@@ -11,7 +11,7 @@ import {
   describeOutOfSpecCount,
   joinSentences,
 } from "./sentences";
-import { formatDistance, type Advice, type Study } from "./study";
+import { formatGaugeStep, type Advice, type Study } from "./study";
 
 const MAX_LISTED_OUTLIER_COUNT = 4;
 
@@ -49,7 +49,7 @@ export function adviseImproveResolution(study: Study): Advice {
     sentence: joinSentences(
       [
         "The readings move in steps of ",
-        emphasizeText(formatDistance(study, resolution)),
+        emphasizeText(formatGaugeStep(study, resolution)),
         `, which hides most of the real variation. This ${study.indexLabel} could be far off either way.`,
       ],
       describeObservations(study),
@@ -57,7 +57,7 @@ export function adviseImproveResolution(study: Study): Advice {
     nextStep: {
       kind: "measure",
       title: "Measure again with a finer gauge",
-      body: `Use one that reads to ${formatDistance(study, resolution / 10)}, and write down every digit.`,
+      body: `Use one that reads to ${formatGaugeStep(study, resolution / 10)}, and write down every digit.`,
     },
   };
 }

@@ -43,7 +43,7 @@ function buildOutOfSpecNote({
     kind: "note",
     tone: "danger",
     title: `${formatQuantity(numbers.length, "value is", "values are")} out of spec`,
-    paragraphs: [`${capitalize(list)}.`],
+    paragraphs: [`${capitalize(list)}. Rule out a typing error first.`],
   };
 }
 

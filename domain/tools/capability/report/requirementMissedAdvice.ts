@@ -2,6 +2,7 @@ import type { RichText } from "@/domain/report/richText";
 
 import { classifyIndex, roundIndex } from "../bands";
 import type { BoxCox } from "../capabilitySchemas";
+import { MIN_CONFIRMING_VALUE_COUNT } from "../verdict";
 import {
   describeForecast,
   describeMeanOutsideLimit,
@@ -55,7 +56,7 @@ function getTolerance({ inputs, outputs }: Study): Tolerance | null {
 }
 
 function describeConsequences(study: Study): RichText {
-  const { verdict, outOfSpecValueNumbers } = study.outputs;
+  const { verdict, outOfSpecValueNumbers, valueCount } = study.outputs;
   const hasPassedByChance =
     outOfSpecValueNumbers.length === 0 &&
     classifyIndex(verdict.assessedIndex) === "notCapable";
@@ -65,6 +66,9 @@ function describeConsequences(study: Study): RichText {
       ? "Every measured part passed, but over a longer run some won’t."
       : describeOutOfSpecCount(study),
     describeForecast(study),
+    valueCount < MIN_CONFIRMING_VALUE_COUNT
+      ? `With only ${valueCount} values, that is a rough guide.`
+      : "",
   );
 }
 

@@ -1,3 +1,4 @@
+import { formatDraftNumber } from "@/domain/formatting/draftText";
 import {
   createMeasurementFormatter,
   type MeasurementFormatter,
@@ -70,4 +71,14 @@ export function formatDistance(
 
 export function formatPosition({ measurement }: Study, value: number): string {
   return measurement.appendUnit(measurement.formatValue(value));
+}
+
+/** Formats a gauge step without the rounding noise of the subtraction that found it. */
+export function formatGaugeStep(
+  { measurement, formatter }: Study,
+  step: number,
+): string {
+  return measurement.appendUnit(
+    formatDraftNumber(Number(step.toPrecision(3)), formatter.decimalMark),
+  );
 }

@@ -1,0 +1,25 @@
+import type { View } from "react-native";
+
+import type { DecimalMark } from "@/domain/formatting/decimalMark";
+
+import type { KeyValueStorage } from "./storage/keyValueStorage";
+
+export interface ShareRequest {
+  subject: string;
+  message: string;
+  /** The native view that the share popover points to on iPad. */
+  anchor: View | null;
+}
+
+/** Everything outside the app's own code. Each entry point and each test builds its own. */
+export interface Services {
+  storage: KeyValueStorage;
+  decimalMark: DecimalMark;
+  getCurrentTime: () => Date;
+  createUuid: () => string;
+  computeSha256: (text: string) => Promise<string>;
+  isOffline: () => Promise<boolean>;
+  readClipboard: () => Promise<string>;
+  shareText: (request: ShareRequest) => Promise<void>;
+  requestReview: () => Promise<void>;
+}
