@@ -14,6 +14,7 @@ export interface ListCandidate {
   tokens: string[];
   values: number[];
   invalidIndices: number[];
+  readToken: TokenReader;
 }
 
 function splitTokens(text: string): string[] {
@@ -28,6 +29,7 @@ function buildCandidate(
     tokens: [],
     values: [],
     invalidIndices: [],
+    readToken,
   };
   for (let index = 0; index < rawTokens.length; index++) {
     const token = readToken(rawTokens[index]);

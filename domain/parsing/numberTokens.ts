@@ -20,6 +20,10 @@ export function normalizeText(text: string): string {
     .replace(/[\uFEFF\u200B\u200E\u200F]/g, "");
 }
 
+export function hasSeveralLines(text: string): boolean {
+  return /[\r\n]/.test(text.trim());
+}
+
 function joinGroupedCells(text: string, cellPattern: RegExp): string {
   return text.replace(
     cellPattern,

@@ -49,7 +49,8 @@ export function validateNumberList(
   if (result.status === "ambiguous") {
     return {
       status: "invalid",
-      message: "Choose how these numbers should be read.",
+      message:
+        "The commas or spaces can be read in more than one way. Choose one.",
     };
   }
   const { values, tokens } = result;

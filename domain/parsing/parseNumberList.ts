@@ -8,6 +8,7 @@ import {
   type ListCandidate,
 } from "./listCandidates";
 import {
+  hasSeveralLines,
   joinNoBreakGroups,
   joinSpaceGroups,
   normalizeText,
@@ -72,7 +73,7 @@ export function parseNumberList({
   const normalizedText = joinNoBreakGroups(normalizeText(text));
   const candidates = findListCandidates(normalizedText, decimalMark);
   const joinedText = joinSpaceGroups(normalizedText);
-  if (joinedText !== normalizedText && normalizedText.trim().includes("\n")) {
+  if (joinedText !== normalizedText && hasSeveralLines(normalizedText)) {
     candidates.push(...findListCandidates(joinedText, decimalMark));
   }
 

@@ -1,0 +1,4 @@
+export interface CellPosition {
+  rowIndex: number;
+  columnIndex: number;
+}

@@ -1,0 +1,36 @@
+import {
+  applyDecimalMark,
+  type DecimalMark,
+} from "@/domain/formatting/decimalMark";
+import { joinTokenRows } from "@/domain/formatting/draftText";
+
+import { parseNumberList } from "../parseNumberList";
+import type { TableCell } from "./pastedTable";
+
+/** Writes a number with `decimalMark`. Any other cell stays as pasted, so that its field reports it. */
+export function formatCell(
+  { text, token }: TableCell,
+  decimalMark: DecimalMark,
+): string {
+  return token === null ? text : applyDecimalMark(token, decimalMark);
+}
+
+function formatListCell(cell: TableCell, decimalMark: DecimalMark): string {
+  const { text, token } = cell;
+  // Without brackets, a list would skip an empty cell and split a cell of two numbers.
+  const wouldPassUnnoticed =
+    token === null &&
+    parseNumberList({ text, decimalMark }).status !== "invalid";
+  return wouldPassUnnoticed
+    ? `[${text || "empty"}]`
+    : formatCell(cell, decimalMark);
+}
+
+export function formatCellsAsList(
+  rows: TableCell[][],
+  decimalMark: DecimalMark,
+): string {
+  return joinTokenRows(
+    rows.map((cells) => cells.map((cell) => formatListCell(cell, decimalMark))),
+  );
+}

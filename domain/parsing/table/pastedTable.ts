@@ -1,0 +1,115 @@
+import { listIndices } from "@/domain/arrays";
+
+const SUMMARY_NAME =
+  /^(?:mean|average|range|min|max|stdev|total|usl|lsl)[.:]?$/i;
+const IDENTIFIER_HEADER = /^(?:no|sample|subgroup|serial|lot)\.?$/i;
+
+export interface TableCell {
+  text: string;
+  /** The canonical text of the cell's number, or null when it is not one. */
+  token: string | null;
+}
+
+export const EMPTY_CELL: TableCell = { text: "", token: null };
+
+export interface PastedTable {
+  headingRows: string[][];
+  /** One for each column; blank where the column has no header. */
+  headers: string[];
+  /** A row is shorter than `headers` when its line ended early. */
+  rows: TableCell[][];
+}
+
+/** The ascending indices of the rows and columns that hold readings. */
+export interface TableSelection {
+  rowIndices: number[];
+  columnIndices: number[];
+}
+
+function isRowNumberColumn(cells: TableCell[]): boolean {
+  return (
+    cells.length > 1 &&
+    cells.every(({ token }, index) => Number(token) === index + 1)
+  );
+}
+
+function selectNumericColumns(
+  table: PastedTable,
+  { rowIndices, columnIndices }: TableSelection,
+): TableSelection {
+  const getColumn = (columnIndex: number): TableCell[] =>
+    rowIndices.map(
+      (rowIndex) => table.rows[rowIndex][columnIndex] ?? EMPTY_CELL,
+    );
+  const numericIndices = columnIndices.filter((index) =>
+    getColumn(index).some(({ token }) => token !== null),
+  );
+  const firstFilledIndex = table.headers.findIndex((_, index) =>
+    getColumn(index).some(({ text }) => text !== ""),
+  );
+  const hasRowNumbers =
+    numericIndices.length > 1 &&
+    numericIndices[0] === firstFilledIndex &&
+    isRowNumberColumn(getColumn(firstFilledIndex));
+  return {
+    rowIndices,
+    columnIndices: hasRowNumbers ? numericIndices.slice(1) : numericIndices,
+  };
+}
+
+/** Selects the numeric columns, without row numbers, identifiers and summary rows or columns. */
+export function selectReadings(table: PastedTable): TableSelection {
+  const { rows, headers } = table;
+  const everything = {
+    rowIndices: listIndices(rows.length),
+    columnIndices: listIndices(headers.length),
+  };
+  // In a single column the summary's value is on another line, so its name must stay and be reported.
+  if (headers.length === 1) return selectNumericColumns(table, everything);
+  const selection = selectNumericColumns(table, {
+    rowIndices: everything.rowIndices.filter(
+      (index) =>
+        !SUMMARY_NAME.test(
+          rows[index].find(({ text }) => text !== "")?.text ?? "",
+        ),
+    ),
+    columnIndices: everything.columnIndices.filter(
+      (index) =>
+        !SUMMARY_NAME.test(headers[index]) &&
+        !IDENTIFIER_HEADER.test(headers[index]),
+    ),
+  });
+  return selection.columnIndices.length > 0
+    ? selection
+    : selectNumericColumns(table, everything);
+}
+
+/** Returns the selected cells row by row, without the empty cells after the last value. */
+export function getSelectedCells(
+  table: PastedTable,
+  { rowIndices, columnIndices }: TableSelection,
+): TableCell[][] {
+  const isFilled = ({ text }: TableCell): boolean => text !== "";
+  const rows = rowIndices.map((rowIndex) =>
+    columnIndices.map(
+      (columnIndex) => table.rows[rowIndex][columnIndex] ?? EMPTY_CELL,
+    ),
+  );
+  const lastRowIndex = rows.findLastIndex((cells) => cells.some(isFilled));
+  if (lastRowIndex === -1) return [];
+  const lastRow = rows[lastRowIndex];
+  return [
+    ...rows.slice(0, lastRowIndex),
+    lastRow.slice(0, lastRow.findLastIndex(isFilled) + 1),
+  ];
+}
+
+/** Returns the title line, else the header of the only selected column, else null. */
+export function findHeading(
+  { headingRows, headers }: PastedTable,
+  { columnIndices }: TableSelection,
+): string | null {
+  const titleCells = headingRows[0]?.filter((cell) => cell !== "") ?? [];
+  if (titleCells.length === 1) return titleCells[0];
+  return (columnIndices.length === 1 && headers[columnIndices[0]]) || null;
+}
