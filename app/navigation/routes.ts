@@ -1,0 +1,33 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+import type { ToolId } from "@/domain/tools/toolId";
+
+export type TabRoutes = {
+  Home: undefined;
+  History: undefined;
+  Favorites: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Calculator: { toolId: ToolId };
+  /** Shows the latest run. `isFromForm` says that the open calculator still holds its inputs. */
+  Result: { isFromForm: boolean };
+  SavedResult: { toolId: ToolId; calculationId: string };
+  FormulaIndex: undefined;
+  Formula: { toolId: ToolId };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,93 @@
+import { format } from "date-fns/format";
+import Star from "lucide-react-native/icons/star";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Column, flexStyles, Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { TOOL_CATALOG } from "@/config/toolCatalog";
+import { TOOL_ICONS } from "@/config/toolIcons";
+import type { NumberFormatter } from "@/domain/formatting/numberFormatter";
+import type { CalculationSummary } from "@/domain/history/calculation";
+import { formatHeadline } from "@/domain/report/headline";
+import { useLayout } from "@/hooks/useLayout";
+import { useNumberFormatter } from "@/hooks/useNumberFormatter";
+
+function listAttributes({
+  toolId,
+  updatedAt,
+  isSample,
+}: CalculationSummary): string[] {
+  return [
+    TOOL_CATALOG[toolId].name,
+    format(updatedAt, "HH:mm"),
+    ...(isSample ? ["Sample"] : []),
+  ];
+}
+
+/** Returns what a screen reader says for a History row. */
+export function describeSummary(
+  summary: CalculationSummary,
+  formatter: NumberFormatter,
+): string {
+  const { title, headline, badge, isFavorite } = summary;
+  return [
+    title,
+    formatHeadline(headline, formatter),
+    badge.label,
+    ...listAttributes(summary),
+    ...(isFavorite ? ["in Favorites"] : []),
+  ].join(", ");
+}
+
+export function SummaryView({
+  summary,
+}: {
+  summary: CalculationSummary;
+}): ReactElement {
+  const formatter = useNumberFormatter();
+  const { isCompact } = useLayout();
+  return (
+    <Row gap="md">
+      {!isCompact && <IconTile icon={TOOL_ICONS[summary.toolId]} />}
+      <Column isFlexible>
+        <Row style={styles.line}>
+          <Row gap="xs" isFlexible style={styles.title}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={2}
+              style={flexStyles.shrink}
+            >
+              {summary.title}
+            </AppText>
+            {summary.isFavorite && (
+              <Icon icon={Star} color="link" size={13} isFilled />
+            )}
+          </Row>
+          <AppText variant="bodyStrong">
+            {formatHeadline(summary.headline, formatter)}
+          </AppText>
+        </Row>
+        <Row style={styles.line}>
+          <AppText variant="caption">
+            {listAttributes(summary).join(" · ")}
+          </AppText>
+          <Badge {...summary.badge} isInline />
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    rowGap: 0,
+  },
+  title: { minWidth: 100 },
+});

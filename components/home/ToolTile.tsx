@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { useCardStyles } from "@/components/ui/Card";
+import { Column, flexStyles, Row } from "@/components/ui/Flex";
+import { IconTile } from "@/components/ui/IconTile";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADIUS, SPACING } from "@/config/theme/metrics";
+import { TOOL_CATALOG } from "@/config/toolCatalog";
+import { TOOL_ICONS } from "@/config/toolIcons";
+import type { ToolId } from "@/domain/tools/toolId";
+
+interface ToolTileProps {
+  toolId: ToolId;
+  onPress: () => void;
+}
+
+export function ToolTile({ toolId, onPress }: ToolTileProps): ReactElement {
+  const cardStyles = useCardStyles();
+  const { name, question } = TOOL_CATALOG[toolId];
+  return (
+    <Touchable
+      label={name}
+      accessibilityHint={question}
+      onPress={onPress}
+      style={[cardStyles.surface, styles.tile]}
+    >
+      <Row style={[flexStyles.spaceBetween, flexStyles.alignStart]}>
+        <IconTile icon={TOOL_ICONS[toolId]} />
+      </Row>
+      <Column>
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="caption">{question}</AppText>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.tile,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+
+import type { Tone } from "@/domain/report/report";
+
+import { AppText } from "./AppText";
+import { TONE_ICONS } from "./Badge";
+import { Button } from "./Button";
+import { Card } from "./Card";
+import { Column, flexStyles, Row } from "./Flex";
+import { Icon } from "./Icon";
+
+interface NoticeProps {
+  tone: Tone;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({
+  tone,
+  title,
+  message,
+  action,
+}: NoticeProps): ReactElement {
+  return (
+    <Card tone={tone}>
+      <Row gap="md" aria-live="polite" style={flexStyles.alignStart}>
+        <Icon icon={TONE_ICONS[tone]} color={tone} size={22} />
+        <Column isFlexible>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {message !== undefined && <AppText>{message}</AppText>}
+        </Column>
+      </Row>
+      {action && <Button variant="secondary" {...action} />}
+    </Card>
+  );
+}

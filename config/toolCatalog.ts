@@ -1,0 +1,27 @@
+import { TOOL_IDS, type ToolId } from "@/domain/tools/toolId";
+
+export const TOOL_GROUPS = ["Capability"] as const;
+
+type ToolGroup = (typeof TOOL_GROUPS)[number];
+
+interface CatalogEntry {
+  name: string;
+  /** Shown under the name in the header. */
+  subtitle: string;
+  /** The question that the tool answers, short enough for a tile. */
+  question: string;
+  group: ToolGroup;
+}
+
+export const TOOL_CATALOG: Record<ToolId, CatalogEntry> = {
+  capability: {
+    name: "Cp/Cpk",
+    subtitle: "Process capability",
+    question: "Can it hold tolerance?",
+    group: "Capability",
+  },
+};
+
+export function listGroupTools(group: ToolGroup): ToolId[] {
+  return TOOL_IDS.filter((toolId) => TOOL_CATALOG[toolId].group === group);
+}
