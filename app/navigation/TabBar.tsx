@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
 import History from "lucide-react-native/icons/history";
 import House from "lucide-react-native/icons/house";
+import Settings from "lucide-react-native/icons/settings";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -23,6 +24,7 @@ const TAB_ICONS: Record<string, LucideIcon> = {
   Home: House,
   History,
   Favorites: Star,
+  Settings,
 };
 
 export function TabBar({

@@ -7,12 +7,14 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { LegalPageTitle } from "@/config/legalPages";
 import type { ToolId } from "@/domain/tools/toolId";
 
 export type TabRoutes = {
   Home: undefined;
   History: undefined;
   Favorites: undefined;
+  Settings: undefined;
 };
 
 export type StackRoutes = {
@@ -21,6 +23,9 @@ export type StackRoutes = {
   /** Shows the latest run. `isFromForm` says that the open calculator still holds its inputs. */
   Result: { isFromForm: boolean };
   SavedResult: { toolId: ToolId; calculationId: string };
+  About: undefined;
+  Legal: { title: LegalPageTitle };
+  Licenses: undefined;
   FormulaIndex: undefined;
   Formula: { toolId: ToolId };
 };

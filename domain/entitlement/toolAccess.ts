@@ -1,0 +1,3 @@
+import type { ToolId } from "@/domain/tools/toolId";
+
+export const FREE_TOOL_IDS: ToolId[] = ["capability"];
