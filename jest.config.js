@@ -1,4 +1,5 @@
 const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
+const SOURCE_PATTERN = "\\.m?[jt]sx?$";
 const ESM_PACKAGES = "d3-|internmap";
 const NATIVE_PACKAGES =
   "@?react-native|@?expo|@react-navigation|standard-navigation";
@@ -11,7 +12,7 @@ function createScreenProject(platform) {
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpScreenTests.ts"],
     transform: {
-      "\\.[jt]sx?$": [
+      [SOURCE_PATTERN]: [
         "babel-jest",
         {
           caller: {
@@ -48,6 +49,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/**/*.test.ts"],
       setupFiles: ["<rootDir>/test/support/setUpPropertyTests.ts"],
+      transform: { [SOURCE_PATTERN]: "babel-jest" },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
       moduleNameMapper: ALIAS,
     },

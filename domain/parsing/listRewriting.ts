@@ -1,9 +1,6 @@
-import {
-  applyDecimalMark,
-  type DecimalMark,
-} from "@/domain/formatting/decimalMark";
+import type { DecimalMark } from "@/domain/formatting/decimalMark";
 
-import { readPlainToken } from "./numberTokens";
+import { formatToken, readPlainToken } from "./numberTokens";
 import { parseNumberList } from "./parseNumberList";
 
 /** Writes one token a line. Numbers take `decimalMark`; invalid tokens stay as typed. */
@@ -13,9 +10,7 @@ export function formatTokenLines(
 ): string {
   return tokens
     .map((token) =>
-      readPlainToken(token) === null
-        ? token
-        : applyDecimalMark(token, decimalMark),
+      readPlainToken(token) === null ? token : formatToken(token, decimalMark),
     )
     .join("\n");
 }

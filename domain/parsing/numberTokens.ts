@@ -1,3 +1,8 @@
+import {
+  applyDecimalMark,
+  type DecimalMark,
+} from "@/domain/formatting/decimalMark";
+
 /**
  * Each reader returns the canonical text of `token` (decimal point, no
  * thousands marks, trailing zeros kept), or null when it is not a number.
@@ -62,4 +67,12 @@ export function readThousandsCommaToken(token: string): string | null {
   return COMMA_GROUPED_NUMBER.test(token)
     ? token.replaceAll(",", "")
     : readPlainToken(token);
+}
+
+/** Writes a canonical `token` with a digit on each side of `decimalMark`, because a bare comma reads as a separator. */
+export function formatToken(token: string, decimalMark: DecimalMark): string {
+  const paddedToken = token
+    .replace(/^([+-]?)\./, (_, sign: string) => `${sign}0.`)
+    .replace(/\.(?!\d)/, "");
+  return applyDecimalMark(paddedToken, decimalMark);
 }

@@ -1,9 +1,7 @@
-import {
-  applyDecimalMark,
-  type DecimalMark,
-} from "@/domain/formatting/decimalMark";
+import type { DecimalMark } from "@/domain/formatting/decimalMark";
 import { joinTokenRows } from "@/domain/formatting/draftText";
 
+import { formatToken } from "../numberTokens";
 import { parseNumberList } from "../parseNumberList";
 import type { TableCell } from "./pastedTable";
 
@@ -12,7 +10,7 @@ export function formatCell(
   { text, token }: TableCell,
   decimalMark: DecimalMark,
 ): string {
-  return token === null ? text : applyDecimalMark(token, decimalMark);
+  return token === null ? text : formatToken(token, decimalMark);
 }
 
 function formatListCell(cell: TableCell, decimalMark: DecimalMark): string {
