@@ -1,4 +1,13 @@
-import { boolean, mixed, number, object, string, type Schema } from "yup";
+import {
+  boolean,
+  mixed,
+  number,
+  object,
+  string,
+  type InferType,
+  type MixedSchema,
+  type Schema,
+} from "yup";
 
 /** Building blocks for the schemas from which stored types are inferred. */
 export const textSchema = string().defined();
@@ -14,8 +23,17 @@ export const numberArraySchema = mixed(
 
 export function createEnumSchema<const Value extends string | number>(
   values: readonly Value[],
-): Schema<Value> {
+): MixedSchema<Value> {
   return mixed<Value>().oneOf(values).required();
+}
+
+/** Accepts a value that matches any of `schemas`. */
+export function createUnionSchema<Schemas extends Schema<object>[]>(
+  ...schemas: Schemas
+): Schema<InferType<Schemas[number]>> {
+  return mixed((value): value is InferType<Schemas[number]> =>
+    schemas.some((schema) => schema.isValidSync(value, { strict: true })),
+  ).required();
 }
 
 /** Returns a function that throws a ValidationError unless its argument matches `schema`. */

@@ -4,10 +4,13 @@ import { View } from "react-native";
 import type { Chart } from "@/domain/report/charts/chart";
 
 import { BandScaleView } from "./BandScaleView";
+import { BarListView } from "./BarListView";
 import { ControlChartView } from "./ControlChartView";
+import { CurveView } from "./CurveView";
 import { HistogramView } from "./HistogramView";
 import type { ChartProps } from "./primitives";
 import { ProbabilityPlotView } from "./ProbabilityPlotView";
+import { StackedBarView } from "./StackedBarView";
 
 function ChartContent({ chart, width }: ChartProps<Chart>): ReactElement {
   switch (chart.kind) {
@@ -19,6 +22,12 @@ function ChartContent({ chart, width }: ChartProps<Chart>): ReactElement {
       return <HistogramView chart={chart} width={width} />;
     case "probability":
       return <ProbabilityPlotView chart={chart} width={width} />;
+    case "curve":
+      return <CurveView chart={chart} width={width} />;
+    case "barList":
+      return <BarListView chart={chart} />;
+    case "stackedBar":
+      return <StackedBarView chart={chart} />;
   }
 }
 

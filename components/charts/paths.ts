@@ -1,4 +1,4 @@
-import { area, line } from "d3-shape";
+import { area, curveLinear, line, type CurveFactory } from "d3-shape";
 
 /** Each function draws a whole series as one path, so the element count is independent of the data. */
 export type Point = [x: number, y: number];
@@ -12,12 +12,19 @@ export interface Bar {
 const PATH_DIGITS = 1;
 const BAR_RADIUS = 3;
 
-export function buildLinePath(points: Point[]): string {
-  return line().digits(PATH_DIGITS)(points) ?? "";
+export function buildLinePath(
+  points: Point[],
+  curve: CurveFactory = curveLinear,
+): string {
+  return line().curve(curve).digits(PATH_DIGITS)(points) ?? "";
 }
 
-export function buildAreaPath(points: Point[], baseline: number): string {
-  return area().y0(baseline).digits(PATH_DIGITS)(points) ?? "";
+export function buildAreaPath(
+  points: Point[],
+  baseline: number,
+  curve: CurveFactory = curveLinear,
+): string {
+  return area().curve(curve).y0(baseline).digits(PATH_DIGITS)(points) ?? "";
 }
 
 export function buildDotsPath(points: Point[], radius: number): string {

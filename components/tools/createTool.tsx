@@ -59,7 +59,10 @@ export function createTool<Draft, Inputs, Outputs>(
         buildReport: (formatter) =>
           definition.buildReport(inputs, outputs, formatter),
         describeInputs: (formatter) =>
-          definition.describeInputs(inputs, formatter),
+          definition.describeDraft(
+            definition.formatDraft(inputs, formatter.decimalMark),
+            formatter,
+          ),
         formatDraft: (decimalMark) => ({
           label: payload.label,
           fields: definition.formatDraft(inputs, decimalMark),

@@ -44,9 +44,10 @@ export const LIGHT_COLORS = {
   chartFill: "#93C5FD",
   chartMuted: "#CBD5E1",
   chartAlert: "#DC2626",
-  chartOrange: "#C2410C",
-  chartTeal: "#0F766E",
+  chartOrange: "#D97706",
+  chartTeal: "#0D9488",
   chartViolet: "#7C3AED",
+  chartPink: "#DB2777",
   bandPoor: "#FCA5A5",
   bandFair: "#FCD34D",
   bandGood: "#6EE7B7",
@@ -93,8 +94,17 @@ export const DARK_COLORS: Colors = {
   chartOrange: "#FB923C",
   chartTeal: "#2DD4BF",
   chartViolet: "#C4B5FD",
+  chartPink: "#F472B6",
   bandPoor: "#F87171",
   bandFair: "#FBBF24",
   bandGood: "#6EE7B7",
   bandBest: "#10B981",
 };
+
+export const SERIES_COLORS: ColorName[] = [
+  "chartLine",
+  "chartOrange",
+  "chartTeal",
+  "chartPink",
+  "chartViolet",
+];

@@ -15,3 +15,7 @@ export function generateNormalValues(count: number, seed: number): number[] {
 export function generateSkewedValues(count: number, seed: number): number[] {
   return drawValues(count, randomLogNormal.source(randomLcg(seed))(1, 0.45));
 }
+
+export function selectItem<Item>(items: readonly Item[], seed: number): Item {
+  return items[seed % items.length];
+}

@@ -1,15 +1,30 @@
-import { MAX_VALUE_COUNT } from "@/domain/limits";
+import { MAX_MAGNITUDE, MAX_VALUE_COUNT } from "@/domain/limits";
+import { aqlDefinition } from "@/domain/tools/aql/aqlDefinition";
+import {
+  AQL_VALUES,
+  INSPECTION_LEVELS,
+  SEVERITIES,
+} from "@/domain/tools/aql/aqlSchemas";
 import { capabilityDefinition } from "@/domain/tools/capability/capabilityDefinition";
 import type { CapabilityInputs } from "@/domain/tools/capability/capabilitySchemas";
+import { imrDefinition } from "@/domain/tools/imr/imrDefinition";
+import { oeeDefinition } from "@/domain/tools/oee/oeeDefinition";
+import { sigmaLevelDefinition } from "@/domain/tools/sigmaLevel/sigmaLevelDefinition";
 import type { ToolId } from "@/domain/tools/toolId";
 
-import { generateNormalValues } from "./generateValues";
+import { generateNormalValues, selectItem } from "./generateValues";
 import { createInputGenerator, type InputSize } from "./toolScenario";
 
 const VALUE_COUNTS: Record<InputSize, number> = {
   smallest: 3,
   typical: 25,
   largest: MAX_VALUE_COUNT,
+};
+
+const COUNT_SCALES: Record<InputSize, number> = {
+  smallest: 1,
+  typical: 100,
+  largest: 1e6,
 };
 
 export function buildCapabilityInputs(
@@ -35,4 +50,33 @@ export const INPUT_GENERATORS = {
       values: generateNormalValues(VALUE_COUNTS[size], seed),
     }),
   ),
+  imr: createInputGenerator(imrDefinition, (size, seed) => ({
+    values: generateNormalValues(VALUE_COUNTS[size], seed),
+    unit: "mm",
+  })),
+  aql: createInputGenerator(aqlDefinition, (size, seed) => ({
+    lotSize: { smallest: 2, typical: 500, largest: MAX_MAGNITUDE }[size],
+    inspectionLevel: selectItem(INSPECTION_LEVELS, seed + 5),
+    aql: selectItem(AQL_VALUES, seed + 8),
+    severity: selectItem(SEVERITIES, seed),
+    defectCount: size === "smallest" ? null : seed % 5,
+  })),
+  oee: createInputGenerator(oeeDefinition, (size, seed) => {
+    const scale = COUNT_SCALES[size];
+    return {
+      plannedMinutes: 5 * scale,
+      downtimeMinutes: (seed % 4) * scale,
+      idealCycleTime: 20 + (seed % 40),
+      cycleTimeUnit: "seconds" as const,
+      totalCount: 7 * scale,
+      goodCount: 6 * scale,
+    };
+  }),
+  sigmaLevel: createInputGenerator(sigmaLevelDefinition, (size, seed) => ({
+    kind: "counts" as const,
+    defectCount: size === "smallest" ? 0 : seed % 90,
+    unitCount: COUNT_SCALES[size],
+    opportunitiesPerUnit: 12,
+    hasSigmaShift: seed % 2 === 1,
+  })),
 } satisfies Record<ToolId, unknown>;

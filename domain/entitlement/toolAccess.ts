@@ -1,3 +1,9 @@
 import type { ToolId } from "@/domain/tools/toolId";
 
-export const FREE_TOOL_IDS: ToolId[] = ["capability"];
+export const FREE_TOOL_IDS: ToolId[] = [
+  "capability",
+  "imr",
+  "aql",
+  "oee",
+  "sigmaLevel",
+];

@@ -15,6 +15,8 @@ export interface NumberFormatter {
   formatStatistic: (value: number | null) => string;
   /** `percent` is on the scale 0 to 100. */
   formatPercent: (percent: number | null) => string;
+  /** A whole percentage for a sentence. It is never rounded to 0% or 100%. */
+  formatShare: (percent: number) => string;
   /** Groups thousands; `decimals` defaults to 0. */
   formatCount: (value: number, decimals?: number) => string;
   formatSignificant: (value: number, digitCount: number) => string;
@@ -44,6 +46,13 @@ export function createNumberFormatter(
     return percent === null ? NOT_AVAILABLE : `${formatStatistic(percent)}%`;
   }
 
+  function formatShare(percent: number): string {
+    if (percent > 0 && percent < 1) return "<1%";
+    return percent > 99 && percent < 100
+      ? ">99%"
+      : `${formatFixed(percent, 0)}%`;
+  }
+
   function formatCount(value: number, decimalCount = 0): string {
     return formatFixed(value, decimalCount).replace(/\d+/, (integerDigits) =>
       integerDigits.replace(/\B(?=(\d{3})+$)/g, thousandsMark),
@@ -69,6 +78,7 @@ export function createNumberFormatter(
     formatFixed,
     formatStatistic,
     formatPercent,
+    formatShare,
     formatCount,
     formatSignificant,
     formatPValue,

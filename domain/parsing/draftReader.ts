@@ -1,5 +1,6 @@
 import type { DecimalMark } from "@/domain/formatting/decimalMark";
 import { capitalize, formatQuantity } from "@/domain/formatting/phrases";
+import type { Extent } from "@/domain/statistics/descriptive";
 
 import type { FieldResult } from "./fieldResult";
 import { parseListField } from "./parseListField";
@@ -55,6 +56,20 @@ export class DraftReader {
     const value = this.readNumber(field, text, noun);
     if (value === null || value > 0) return value;
     return this.addError(field, `${capitalize(noun)} must be more than 0.`);
+  }
+
+  readNumberInRange(
+    field: string,
+    text: string,
+    noun: string,
+    { minimum, maximum }: Extent,
+  ): number | null {
+    const value = this.readNumber(field, text, noun);
+    if (value === null || (value >= minimum && value <= maximum)) return value;
+    return this.addError(
+      field,
+      `${capitalize(noun)} must be between ${minimum} and ${maximum}.`,
+    );
   }
 
   readOptionalCount(field: string, text: string): number | null {

@@ -19,6 +19,9 @@ const MAX_LISTED_TOKEN_COUNT = 5;
 export const TEXT_TOO_LONG_MESSAGE =
   "That is too much text. Copy just the readings: 100,000 characters at most.";
 
+export const NO_VARIATION_MESSAGE =
+  "All values are the same, so there is no variation to judge. Measure with a finer gauge.";
+
 export function describeTooManyValues(valueCount: number): string {
   return `There are ${valueCount} values, and the limit is ${MAX_VALUE_COUNT}. Remove ${valueCount - MAX_VALUE_COUNT}.`;
 }

@@ -20,33 +20,47 @@ export const RULE_DESCRIPTIONS: Record<RuleId, string> = {
   R3: "6 in a row rising or falling",
 };
 
-const INDIVIDUALS_HEADINGS = {
-  location: {
+export interface ChartTerms extends Record<
+  keyof ControlChartPair,
+  { name: string; title: string; subtitle: string }
+> {
+  pointNoun: ControlChart["pointNoun"];
+}
+
+const INDIVIDUALS_TERMS: ChartTerms = {
+  pointNoun: "point",
+  locationChart: {
+    name: "I chart",
     title: "Individual values",
-    subtitle: "I chart, in production order",
+    subtitle: "in production order",
   },
-  range: {
-    title: "Moving range chart",
-    subtitle: "The change from each value to the next",
+  rangeChart: {
+    name: "MR chart",
+    title: "Moving ranges",
+    subtitle: "the change from each value to the next",
   },
 };
 
-const SUBGROUP_HEADINGS = {
-  location: {
+const SUBGROUP_TERMS: ChartTerms = {
+  pointNoun: "subgroup",
+  locationChart: {
+    name: "X-bar chart",
     title: "Subgroup averages",
-    subtitle: "X-bar chart, in production order",
+    subtitle: "in production order",
   },
-  range: {
-    title: "Range chart",
-    subtitle: "Highest minus lowest in each subgroup",
+  rangeChart: {
+    name: "R chart",
+    title: "Subgroup ranges",
+    subtitle: "highest minus lowest in each subgroup",
   },
 };
+
+export function getChartTerms({ subgroupSize }: ControlSeries): ChartTerms {
+  return subgroupSize === 1 ? INDIVIDUALS_TERMS : SUBGROUP_TERMS;
+}
 
 /** Returns one line for each violated rule: "R1, beyond a limit: point 11". */
-export function describeViolations({
-  violations,
-  pointNoun,
-}: ControlChart): string[] {
+function describeViolations({ violations, pointNoun }: ControlChart): string[] {
   return RULE_IDS.filter((rule) => violations[rule].length > 0).map(
     (rule) =>
       `${rule}, ${RULE_DESCRIPTIONS[rule]}: ${formatNumberedItems(pointNoun, violations[rule])}`,
@@ -74,38 +88,40 @@ function summarizeChart(chart: ControlChart): string {
 
 export function buildControlChartSections(
   series: ControlSeries,
-  { locationChart, rangeChart }: ControlChartPair,
-  measurement: MeasurementFormatter,
+  charts: ControlChartPair,
+  { formatValue }: MeasurementFormatter,
 ): { locationSection: ChartSection; rangeSection: ChartSection } {
-  const isIndividuals = series.subgroupSize === 1;
-  const headings = isIndividuals ? INDIVIDUALS_HEADINGS : SUBGROUP_HEADINGS;
-  const pointNoun = isIndividuals ? "point" : "subgroup";
-  const location: ControlChart = {
-    ...locationChart,
-    kind: "control",
-    points: series.locations,
-    firstPointNumber: 1,
-    pointNoun,
-    formatValue: measurement.formatValue,
-  };
-  const range: ControlChart = {
-    ...location,
-    ...rangeChart,
-    points: series.ranges,
-    firstPointNumber: isIndividuals ? FIRST_MOVING_RANGE_NUMBER : 1,
-  };
+  const terms = getChartTerms(series);
+
+  function buildSection(
+    chartKey: keyof ControlChartPair,
+    points: number[],
+    firstPointNumber: number,
+  ): ChartSection {
+    const { name, title, subtitle } = terms[chartKey];
+    const chart: ControlChart = {
+      ...charts[chartKey],
+      kind: "control",
+      points,
+      firstPointNumber,
+      pointNoun: terms.pointNoun,
+      formatValue,
+    };
+    return {
+      kind: "chart",
+      title,
+      subtitle: `${name}, ${subtitle}`,
+      summary: summarizeChart(chart),
+      chart,
+    };
+  }
+
   return {
-    locationSection: {
-      kind: "chart",
-      ...headings.location,
-      summary: summarizeChart(location),
-      chart: location,
-    },
-    rangeSection: {
-      kind: "chart",
-      ...headings.range,
-      summary: summarizeChart(range),
-      chart: range,
-    },
+    locationSection: buildSection("locationChart", series.locations, 1),
+    rangeSection: buildSection(
+      "rangeChart",
+      series.ranges,
+      series.subgroupSize === 1 ? FIRST_MOVING_RANGE_NUMBER : 1,
+    ),
   };
 }

@@ -134,10 +134,12 @@ export function calculateControlCharts({
   };
 }
 
-/** Returns the ascending numbers of the points that violate at least one rule. */
-export function listFlaggedPointNumbers({
-  violations,
-}: ControlChartResult): number[] {
-  const { R1, R2, R3 } = violations;
-  return [...new Set([...R1, ...R2, ...R3])].sort((a, b) => a - b);
+/** Returns the ascending numbers of the points that violate at least one rule on any of `charts`. */
+export function listFlaggedPointNumbers(
+  ...charts: ControlChartResult[]
+): number[] {
+  const pointNumbers = charts.flatMap(({ violations }) =>
+    Object.values(violations).flat(),
+  );
+  return [...new Set(pointNumbers)].sort((a, b) => a - b);
 }

@@ -24,8 +24,8 @@ export interface ToolDefinition<Draft, Inputs, Outputs> {
     formatter: NumberFormatter,
   ) => Report;
   /** Lists every input, so that a reader of shared text can repeat the calculation. */
-  describeInputs: (
-    inputs: Inputs,
+  describeDraft: (
+    draft: Draft,
     formatter: NumberFormatter,
   ) => InputDescription[];
   /** What `inputHash` covers; defaults to the inputs. */

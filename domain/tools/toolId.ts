@@ -1,5 +1,11 @@
 /** Stored in every record: an id is never renamed or removed. */
-export const TOOL_IDS = ["capability"] as const;
+export const TOOL_IDS = [
+  "capability",
+  "imr",
+  "aql",
+  "oee",
+  "sigmaLevel",
+] as const;
 
 export type ToolId = (typeof TOOL_IDS)[number];
 

@@ -29,7 +29,10 @@ export function createToolDriver(definition) {
     formatter = createNumberFormatter(".", 2),
   ) {
     const report = buildReport(overrides, formatter);
-    const inputs = definition.describeInputs(buildInputs(overrides), formatter);
+    const inputs = definition.describeDraft(
+      definition.formatDraft(buildInputs(overrides), formatter.decimalMark),
+      formatter,
+    );
     return formatShareText(
       { title: "Title", subtitle: "Date", report, inputs },
       formatter,

@@ -1,8 +1,17 @@
 import type { BandScaleChart } from "./bandScaleChart";
+import type { BarListChart } from "./barListChart";
 import type { ControlChart } from "./controlChart";
+import type { CurveChart } from "./curveChart";
 import type { HistogramChart } from "./histogramChart";
 import type { ProbabilityChart } from "./probabilityChart";
+import type { StackedBarChart } from "./stackedBarChart";
 
 /** The data of every picture. components/charts/ChartView draws each kind. */
 export type Chart =
-  BandScaleChart | ControlChart | HistogramChart | ProbabilityChart;
+  | BandScaleChart
+  | BarListChart
+  | ControlChart
+  | CurveChart
+  | HistogramChart
+  | ProbabilityChart
+  | StackedBarChart;

@@ -2,7 +2,7 @@ import { createPayloadValidator, createValidator } from "@/domain/schemas";
 import type { ToolDefinition } from "@/domain/tools/toolDefinition";
 
 import {
-  describeCapabilityInputs,
+  describeCapabilityDraft,
   EMPTY_CAPABILITY_DRAFT,
   formatCapabilityDraft,
   parseCapabilityDraft,
@@ -35,7 +35,7 @@ export const capabilityDefinition: ToolDefinition<
   formatDraft: formatCapabilityDraft,
   calculateOutputs: calculateCapability,
   buildReport: buildCapabilityReport,
-  describeInputs: describeCapabilityInputs,
+  describeDraft: describeCapabilityDraft,
   validateDraft: createValidator(capabilityDraftSchema),
   validatePayload: createPayloadValidator(
     capabilityInputsSchema,

@@ -6,6 +6,7 @@ import {
 } from "@/domain/formatting/draftText";
 import type { NumberFormatter } from "@/domain/formatting/numberFormatter";
 import { DraftReader, type ParseResult } from "@/domain/parsing/draftReader";
+import { NO_VARIATION_MESSAGE } from "@/domain/parsing/parseListField";
 import { readSpecLimits } from "@/domain/parsing/readSpecLimits";
 import type { InputDescription } from "@/domain/report/formatShareText";
 import { calculateRange } from "@/domain/statistics/descriptive";
@@ -18,7 +19,6 @@ import type {
   CapabilityInputs,
   PrimaryIndexName,
 } from "./capabilitySchemas";
-import { INDEX_LABELS } from "./labels";
 
 export const EMPTY_CAPABILITY_DRAFT: CapabilityDraft = {
   values: "",
@@ -39,7 +39,7 @@ function findVariationError(
     return `A subgroup of ${subgroupSize} needs at least ${subgroupSize} values. Add values or lower the subgroup size.`;
   }
   if (calculateRange(values) === 0) {
-    return "All values are the same, so there is no variation to judge. Measure with a finer gauge.";
+    return NO_VARIATION_MESSAGE;
   }
   if (
     subgroupSize > 1 &&
@@ -127,11 +127,10 @@ export function formatCapabilityDraft(
   };
 }
 
-export function describeCapabilityInputs(
-  inputs: CapabilityInputs,
+export function describeCapabilityDraft(
+  draft: CapabilityDraft,
   formatter: NumberFormatter,
 ): InputDescription[] {
-  const draft = formatCapabilityDraft(inputs, formatter.decimalMark);
   return [
     { label: "Lower limit (LSL)", value: draft.lowerSpecLimit },
     { label: "Target", value: draft.target },
@@ -139,11 +138,11 @@ export function describeCapabilityInputs(
     { label: "Unit", value: draft.unit },
     { label: "Subgroup size", value: String(draft.subgroupSize) },
     {
-      label: `${INDEX_LABELS[inputs.primaryIndexName]} needed`,
+      label: "Index needed",
       value: formatter.formatFixed(draft.requiredIndex, INDEX_DECIMALS),
     },
     {
-      label: `${inputs.values.length} values, in production order`,
+      label: "Values, in production order",
       value: draft.values,
     },
   ];
