@@ -23,7 +23,7 @@ export function App({
 }: AppContextValue): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady =
-    useAppLifecycle(stores) && (areFontsLoaded || fontError !== null);
+    useAppLifecycle(services, stores) && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (!isReady) return;

@@ -7,13 +7,14 @@ function areDraftsEqual(first: LabeledDraft, second: LabeledDraft): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** Returns a function that replaces the tool's draft, and offers Undo when that discards any input. */
-export function useReplaceDraft(tool: {
-  id: ToolId;
-  emptyDraft: unknown;
-}): (draft: LabeledDraft, message: string) => void {
+/** Returns a function that replaces a tool's draft, and offers Undo when that discards any input. */
+export function useReplaceDraft(): (
+  tool: { id: ToolId; emptyDraft: unknown },
+  draft: LabeledDraft,
+  message: string,
+) => void {
   const stores = useStores();
-  return (draft, message) => {
+  return (tool, draft, message) => {
     const { drafts, replaceDraft } = stores.drafts.getState();
     const emptyDraft = { label: "", fields: tool.emptyDraft };
     const previousDraft = drafts[tool.id] ?? emptyDraft;

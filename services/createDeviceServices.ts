@@ -31,7 +31,7 @@ async function shareText({
   );
 }
 
-export function createDeviceServices(): Services {
+export function createDeviceServices(): Omit<Services, "entitlementService"> {
   // By default NetInfo polls a remote address to test reachability.
   configureNetInfo({ reachabilityShouldRun: () => false });
   return {

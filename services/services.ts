@@ -2,6 +2,7 @@ import type { View } from "react-native";
 
 import type { DecimalMark } from "@/domain/formatting/decimalMark";
 
+import type { EntitlementService } from "./billing/entitlementService";
 import type { KeyValueStorage } from "./storage/keyValueStorage";
 
 export interface ShareRequest {
@@ -14,6 +15,7 @@ export interface ShareRequest {
 /** Everything outside the app's own code. Each entry point and each test builds its own. */
 export interface Services {
   storage: KeyValueStorage;
+  entitlementService: EntitlementService;
   decimalMark: DecimalMark;
   getCurrentTime: () => Date;
   createUuid: () => string;

@@ -4,6 +4,10 @@ import type { Services } from "@/services/services";
 import { createTaskQueue } from "@/services/storage/taskQueue";
 
 import { createDraftsStore, type DraftsState } from "./draftsStore";
+import {
+  createEntitlementStore,
+  type EntitlementState,
+} from "./entitlementStore";
 import { createHistoryStore, type HistoryState } from "./historyStore";
 import { createLatestRunStore, type LatestRunState } from "./latestRunStore";
 import {
@@ -15,6 +19,7 @@ import { createToastStore, type ToastState } from "./toastStore";
 
 export interface StoreStates {
   drafts: DraftsState;
+  entitlement: EntitlementState;
   history: HistoryState;
   latestRun: LatestRunState;
   recentTools: RecentToolsState;
@@ -31,6 +36,7 @@ export function createStores(services: Services): Stores {
   const history = createHistoryStore(services, queue);
   return {
     drafts: createDraftsStore(services, queue),
+    entitlement: createEntitlementStore(services, queue),
     history,
     latestRun: createLatestRunStore(history),
     recentTools: createRecentToolsStore(services, queue),
@@ -45,5 +51,6 @@ export async function loadLaunchState(stores: Stores): Promise<void> {
     stores.settings.getState().loadSettings(),
     stores.recentTools.getState().loadRecentTools(),
     stores.drafts.getState().loadDrafts(),
+    stores.entitlement.getState().loadEntitlement(),
   ]);
 }

@@ -16,6 +16,7 @@ import { HomeScreen } from "../screens/HomeScreen";
 import { LegalScreen } from "../screens/LegalScreen";
 import { LicensesScreen } from "../screens/LicensesScreen";
 import { OnboardingScreen } from "../screens/OnboardingScreen";
+import { ProScreen } from "../screens/ProScreen";
 import { LatestResultScreen } from "../screens/result/LatestResultScreen";
 import { SavedResultScreen } from "../screens/result/SavedResultScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
@@ -60,6 +61,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SavedResult" component={SavedResultScreen} />
         <Stack.Screen name="FormulaIndex" component={FormulaIndexScreen} />
         <Stack.Screen name="Formula" component={FormulaScreen} />
+        <Stack.Screen
+          name="Pro"
+          component={ProScreen}
+          options={{ animation: "slide_from_bottom" }}
+        />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -9,6 +9,13 @@ import type {
 
 import type { LegalPageTitle } from "@/config/legalPages";
 import type { ToolId } from "@/domain/tools/toolId";
+import type { LabeledDraft } from "@/stores/draftsStore";
+
+export interface ToolRequest {
+  toolId: ToolId;
+  /** Replaces the tool's current draft. */
+  draft?: LabeledDraft;
+}
 
 export type TabRoutes = {
   Home: undefined;
@@ -23,6 +30,8 @@ export type StackRoutes = {
   /** Shows the latest run. `isFromForm` says that the open calculator still holds its inputs. */
   Result: { isFromForm: boolean };
   SavedResult: { toolId: ToolId; calculationId: string };
+  /** The request continues once Pro is unlocked. */
+  Pro: ToolRequest | undefined;
   About: undefined;
   Legal: { title: LegalPageTitle };
   Licenses: undefined;

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { DecimalsCard } from "@/components/settings/DecimalsCard";
 import { DeleteHistoryRow } from "@/components/settings/DeleteHistoryRow";
+import { PlanCard } from "@/components/settings/PlanCard";
 import { ListCard } from "@/components/ui/DividedList";
 import { Header } from "@/components/ui/Header";
 import { ListRow } from "@/components/ui/ListRow";
@@ -34,6 +35,9 @@ export function SettingsScreen(): ReactElement {
         )}
         <Section title="Results">
           <DecimalsCard />
+        </Section>
+        <Section title="Your plan">
+          <PlanCard onOpenPro={() => navigation.navigate("Pro")} />
         </Section>
         <Section title="Help">
           <ListCard>

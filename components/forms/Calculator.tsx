@@ -46,7 +46,7 @@ export function Calculator<Draft, Inputs, Outputs>({
   const { isShort } = useLayout();
   const { label, fields, changeFields, changeLabel, suggestLabel } =
     useDraft(definition);
-  const replaceDraft = useReplaceDraft(definition);
+  const replaceDraft = useReplaceDraft();
   const hasWriteFailed = useAppStore("drafts", (state) => state.hasWriteFailed);
   const [focusedInput, setFocusedInput] = useState<FocusedInput | null>(null);
   const [failureCount, setFailureCount] = useState(0);
@@ -77,6 +77,7 @@ export function Calculator<Draft, Inputs, Outputs>({
       formatter.decimalMark,
     );
     replaceDraft(
+      definition,
       { label: definition.sampleLabel, fields: sampleFields },
       "Sample data replaced your inputs",
     );
@@ -136,6 +137,7 @@ export function Calculator<Draft, Inputs, Outputs>({
         focusedInput={focusedInput}
         onReset={() =>
           replaceDraft(
+            definition,
             { label: "", fields: definition.emptyDraft },
             "Form cleared",
           )

@@ -1,7 +1,9 @@
+import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
 import { useCardStyles } from "@/components/ui/Card";
 import { Column, flexStyles, Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/IconTile";
@@ -9,7 +11,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/config/theme/metrics";
 import { TOOL_CATALOG } from "@/config/toolCatalog";
 import { TOOL_ICONS } from "@/config/toolIcons";
+import { isToolLocked } from "@/domain/entitlement/toolAccess";
 import type { ToolId } from "@/domain/tools/toolId";
+import { useAppStore } from "@/hooks/useAppContext";
 
 interface ToolTileProps {
   toolId: ToolId;
@@ -18,16 +22,20 @@ interface ToolTileProps {
 
 export function ToolTile({ toolId, onPress }: ToolTileProps): ReactElement {
   const cardStyles = useCardStyles();
+  const isLocked = useAppStore("entitlement", (state) =>
+    isToolLocked(toolId, state.hasPro),
+  );
   const { name, question } = TOOL_CATALOG[toolId];
   return (
     <Touchable
-      label={name}
+      label={isLocked ? `${name}, Pro` : name}
       accessibilityHint={question}
       onPress={onPress}
       style={[cardStyles.surface, styles.tile]}
     >
       <Row style={[flexStyles.spaceBetween, flexStyles.alignStart]}>
         <IconTile icon={TOOL_ICONS[toolId]} />
+        {isLocked && <Badge label="Pro" tone="neutral" icon={Lock} />}
       </Row>
       <Column>
         <AppText variant="bodyStrong">{name}</AppText>

@@ -1,9 +1,13 @@
-import { millisecondsInHour } from "date-fns/constants";
+import { millisecondsInHour, millisecondsInWeek } from "date-fns/constants";
 
 import type { CalculationRun } from "@/domain/history/calculation";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
 import { encodeRecord } from "@/services/storage/records";
 
+import {
+  FAKE_PURCHASE_KEY,
+  type FakePurchase,
+} from "../fakes/createFakeEntitlementService";
 import type { ToolScenario } from "./toolScenario";
 
 const RECORD_INTERVAL_MS = 5.2 * millisecondsInHour;
@@ -20,6 +24,26 @@ export function buildSettingsEntry(
       ...DEFAULT_SETTINGS,
       onboarded: true,
       ...overrides,
+    }),
+  };
+}
+
+/** A subscription that both the fake store and the app know. */
+export function buildProEntries(
+  expiryTimeMs: number = Date.now() + millisecondsInWeek,
+): StoredEntries {
+  const purchase: FakePurchase = {
+    source: "subscription",
+    startTimeMs: 0,
+    expiryTimeMs,
+  };
+  return {
+    [FAKE_PURCHASE_KEY]: JSON.stringify(purchase),
+    entitlement: encodeRecord({
+      isPro: true,
+      source: purchase.source,
+      expiresAt: new Date(expiryTimeMs),
+      lastVerifiedAt: new Date(purchase.startTimeMs),
     }),
   };
 }

@@ -1,4 +1,4 @@
-import type { ToolId } from "@/domain/tools/toolId";
+import { TOOL_IDS, type ToolId } from "@/domain/tools/toolId";
 
 export const FREE_TOOL_IDS: ToolId[] = [
   "capability",
@@ -7,3 +7,10 @@ export const FREE_TOOL_IDS: ToolId[] = [
   "oee",
   "sigmaLevel",
 ];
+export const PRO_TOOL_IDS = TOOL_IDS.filter(
+  (toolId) => !FREE_TOOL_IDS.includes(toolId),
+);
+
+export function isToolLocked(toolId: ToolId, hasPro: boolean): boolean {
+  return !hasPro && PRO_TOOL_IDS.includes(toolId);
+}

@@ -19,9 +19,9 @@ import { useAppStore, useServices } from "@/hooks/useAppContext";
 import { useHistoryActions } from "@/hooks/useHistoryActions";
 import { useLayout } from "@/hooks/useLayout";
 import { useNumberFormatter } from "@/hooks/useNumberFormatter";
-import { useReplaceDraft } from "@/hooks/useReplaceDraft";
 
 import { useAppNavigation } from "../../navigation/routes";
+import { useToolNavigation } from "../../navigation/useToolNavigation";
 
 interface ResultPageProps {
   tool: Tool;
@@ -45,7 +45,7 @@ export function ResultPage({
   const formatter = useNumberFormatter();
   const { isTablet } = useLayout();
   const { toggleFavorite } = useHistoryActions();
-  const replaceDraft = useReplaceDraft(tool);
+  const { switchToTool } = useToolNavigation();
   const showToast = useAppStore("toast", (state) => state.showToast);
   const summary = useAppStore("history", (state) =>
     state.summaries.find(({ id }) => id === calculationId),
@@ -76,12 +76,10 @@ export function ResultPage({
   }
 
   function editInputs(): void {
-    if (!isFromForm)
-      replaceDraft(
-        result.formatDraft(formatter.decimalMark),
-        "These inputs replaced the ones in the form",
-      );
-    navigation.popTo("Calculator", { toolId: tool.id });
+    switchToTool({
+      toolId: tool.id,
+      draft: isFromForm ? undefined : result.formatDraft(formatter.decimalMark),
+    });
   }
 
   const links = [
