@@ -1,15 +1,29 @@
 import { AqlForm } from "@/components/tools/aql/AqlForm";
 import { CapabilityForm } from "@/components/tools/capability/CapabilityForm";
 import { createTool, type Tool } from "@/components/tools/createTool";
+import { GageRrForm } from "@/components/tools/gageRr/GageRrForm";
+import { HistogramForm } from "@/components/tools/histogram/HistogramForm";
 import { ImrForm } from "@/components/tools/imr/ImrForm";
 import { OeeForm } from "@/components/tools/oee/OeeForm";
+import { ParetoForm } from "@/components/tools/pareto/ParetoForm";
+import { PerformanceForm } from "@/components/tools/performance/PerformanceForm";
+import { PowerForm } from "@/components/tools/power/PowerForm";
+import { SampleSizeForm } from "@/components/tools/sampleSize/SampleSizeForm";
 import { SigmaLevelForm } from "@/components/tools/sigmaLevel/SigmaLevelForm";
+import { XbarRForm } from "@/components/tools/xbarR/XbarRForm";
 import { aqlDefinition } from "@/domain/tools/aql/aqlDefinition";
 import { capabilityDefinition } from "@/domain/tools/capability/capabilityDefinition";
+import { gageRrDefinition } from "@/domain/tools/gageRr/gageRrDefinition";
+import { histogramDefinition } from "@/domain/tools/histogram/histogramDefinition";
 import { imrDefinition } from "@/domain/tools/imr/imrDefinition";
 import { oeeDefinition } from "@/domain/tools/oee/oeeDefinition";
+import { paretoDefinition } from "@/domain/tools/pareto/paretoDefinition";
+import { performanceDefinition } from "@/domain/tools/performance/performanceDefinition";
+import { powerDefinition } from "@/domain/tools/power/powerDefinition";
+import { sampleSizeDefinition } from "@/domain/tools/sampleSize/sampleSizeDefinition";
 import { sigmaLevelDefinition } from "@/domain/tools/sigmaLevel/sigmaLevelDefinition";
 import type { ToolId } from "@/domain/tools/toolId";
+import { xbarRDefinition } from "@/domain/tools/xbarR/xbarRDefinition";
 
 export const TOOL_REGISTRY: Record<ToolId, Tool> = {
   capability: createTool(capabilityDefinition, CapabilityForm),
@@ -17,4 +31,11 @@ export const TOOL_REGISTRY: Record<ToolId, Tool> = {
   aql: createTool(aqlDefinition, AqlForm),
   oee: createTool(oeeDefinition, OeeForm),
   sigmaLevel: createTool(sigmaLevelDefinition, SigmaLevelForm),
+  performance: createTool(performanceDefinition, PerformanceForm),
+  xbarR: createTool(xbarRDefinition, XbarRForm),
+  gageRr: createTool(gageRrDefinition, GageRrForm),
+  sampleSize: createTool(sampleSizeDefinition, SampleSizeForm),
+  pareto: createTool(paretoDefinition, ParetoForm),
+  histogram: createTool(histogramDefinition, HistogramForm),
+  power: createTool(powerDefinition, PowerForm),
 };

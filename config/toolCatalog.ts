@@ -5,6 +5,7 @@ export const TOOL_GROUPS = [
   "Control Charts",
   "Measurement & Inspection",
   "Performance",
+  "Quality Tools",
 ] as const;
 
 type ToolGroup = (typeof TOOL_GROUPS)[number];
@@ -48,6 +49,48 @@ export const TOOL_CATALOG: Record<ToolId, CatalogEntry> = {
     subtitle: "Sigma, DPMO and yield",
     question: "How many defects?",
     group: "Performance",
+  },
+  performance: {
+    name: "Pp/Ppk",
+    subtitle: "Process performance",
+    question: "What did it deliver?",
+    group: "Capability",
+  },
+  xbarR: {
+    name: "X-bar R",
+    subtitle: "Subgroup averages and ranges",
+    question: "Are subgroups steady?",
+    group: "Control Charts",
+  },
+  gageRr: {
+    name: "Gage R&R",
+    subtitle: "Measurement system analysis",
+    question: "Is the gauge reliable?",
+    group: "Measurement & Inspection",
+  },
+  sampleSize: {
+    name: "Sample size",
+    subtitle: "Estimating an average",
+    question: "How many to measure?",
+    group: "Measurement & Inspection",
+  },
+  pareto: {
+    name: "Pareto",
+    subtitle: "The vital few causes",
+    question: "What matters most?",
+    group: "Quality Tools",
+  },
+  histogram: {
+    name: "Histogram",
+    subtitle: "Shape and spread",
+    question: "Where is the data?",
+    group: "Quality Tools",
+  },
+  power: {
+    name: "Power",
+    subtitle: "Alpha, beta and power",
+    question: "Could a test miss it?",
+    group: "Quality Tools",
   },
 };
 

@@ -1,9 +1,16 @@
 import type { LucideIcon } from "lucide-react-native";
 import Activity from "lucide-react-native/icons/activity";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import ChartColumnDecreasing from "lucide-react-native/icons/chart-column-decreasing";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Crosshair from "lucide-react-native/icons/crosshair";
 import Gauge from "lucide-react-native/icons/gauge";
+import Hash from "lucide-react-native/icons/hash";
+import Ruler from "lucide-react-native/icons/ruler";
 import Sigma from "lucide-react-native/icons/sigma";
 import Target from "lucide-react-native/icons/target";
+import Zap from "lucide-react-native/icons/zap";
 
 import type { ToolId } from "@/domain/tools/toolId";
 
@@ -13,4 +20,11 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   aql: ClipboardCheck,
   oee: Gauge,
   sigmaLevel: Sigma,
+  performance: Crosshair,
+  xbarR: ChartLine,
+  gageRr: Ruler,
+  sampleSize: Hash,
+  pareto: ChartColumnDecreasing,
+  histogram: ChartColumn,
+  power: Zap,
 };

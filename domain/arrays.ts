@@ -47,3 +47,7 @@ export function listEvenlySpaced(
     (index) => start + ((end - start) * index) / (count - 1),
   );
 }
+
+export function transposeRows<Item>(rows: Item[][]): Item[][] {
+  return rows[0].map((_, columnIndex) => rows.map((row) => row[columnIndex]));
+}

@@ -1,4 +1,5 @@
 import {
+  array,
   boolean,
   mixed,
   number,
@@ -19,6 +20,15 @@ export const nullableNumberSchema = number().nullable().defined();
 export const numberArraySchema = mixed(
   (value): value is number[] =>
     Array.isArray(value) && value.every(Number.isFinite),
+).required();
+
+export const numberGridSchema = array(numberArraySchema).required();
+
+export const textGridSchema = array(
+  mixed(
+    (value): value is string[] =>
+      Array.isArray(value) && value.every((cell) => typeof cell === "string"),
+  ).required(),
 ).required();
 
 export function createEnumSchema<const Value extends string | number>(

@@ -8,8 +8,10 @@ import { BarListView } from "./BarListView";
 import { ControlChartView } from "./ControlChartView";
 import { CurveView } from "./CurveView";
 import { HistogramView } from "./HistogramView";
+import { ParetoView } from "./ParetoView";
 import type { ChartProps } from "./primitives";
 import { ProbabilityPlotView } from "./ProbabilityPlotView";
+import { SeriesView } from "./SeriesView";
 import { StackedBarView } from "./StackedBarView";
 
 function ChartContent({ chart, width }: ChartProps<Chart>): ReactElement {
@@ -28,6 +30,10 @@ function ChartContent({ chart, width }: ChartProps<Chart>): ReactElement {
       return <BarListView chart={chart} />;
     case "stackedBar":
       return <StackedBarView chart={chart} />;
+    case "series":
+      return <SeriesView chart={chart} width={width} />;
+    case "pareto":
+      return <ParetoView chart={chart} width={width} />;
   }
 }
 

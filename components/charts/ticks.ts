@@ -1,5 +1,6 @@
 import type { ScaleLinear } from "d3-scale";
 
+import { listIndices } from "@/domain/arrays";
 import { countDataDecimals } from "@/domain/formatting/dataDecimals";
 import type { NumberFormatter } from "@/domain/formatting/numberFormatter";
 
@@ -7,6 +8,7 @@ import { estimateMaxTextWidth } from "./labelLayout";
 
 const TICK_SPACING = 56;
 const MIN_LABEL_GAP = 12;
+const ORDINAL_STRIDES = [1, 2, 5, 10, 20, 50];
 
 export type Scale = ScaleLinear<number, number>;
 
@@ -62,4 +64,16 @@ export function createHorizontalTicks(
     requiredSpacing / (ticks[1].position - ticks[0].position),
   );
   return ticks.filter((_, index) => index % stride === 0);
+}
+
+/** Numbers the positions 1 to `count`, thinning the labels to a round stride when they do not fit. */
+export function createOrdinalTicks(scale: Scale, count: number): Tick[] {
+  const requiredStride =
+    (estimateMaxTextWidth([String(count)]) + MIN_LABEL_GAP / 2) /
+    (scale(2) - scale(1));
+  const stride =
+    ORDINAL_STRIDES.find((candidate) => candidate >= requiredStride) ?? count;
+  return listIndices(Math.floor(count / stride))
+    .map((index) => (index + 1) * stride)
+    .map((number) => ({ position: scale(number), label: String(number) }));
 }

@@ -1,4 +1,5 @@
 import { MAX_MAGNITUDE, MAX_VALUE_COUNT } from "@/domain/limits";
+import { splitIntoSubgroups } from "@/domain/statistics/subgroups";
 import { aqlDefinition } from "@/domain/tools/aql/aqlDefinition";
 import {
   AQL_VALUES,
@@ -7,12 +8,20 @@ import {
 } from "@/domain/tools/aql/aqlSchemas";
 import { capabilityDefinition } from "@/domain/tools/capability/capabilityDefinition";
 import type { CapabilityInputs } from "@/domain/tools/capability/capabilitySchemas";
+import { gageRrDefinition } from "@/domain/tools/gageRr/gageRrDefinition";
+import { histogramDefinition } from "@/domain/tools/histogram/histogramDefinition";
 import { imrDefinition } from "@/domain/tools/imr/imrDefinition";
 import { oeeDefinition } from "@/domain/tools/oee/oeeDefinition";
+import { paretoDefinition } from "@/domain/tools/pareto/paretoDefinition";
+import { performanceDefinition } from "@/domain/tools/performance/performanceDefinition";
+import { powerDefinition } from "@/domain/tools/power/powerDefinition";
+import { sampleSizeDefinition } from "@/domain/tools/sampleSize/sampleSizeDefinition";
 import { sigmaLevelDefinition } from "@/domain/tools/sigmaLevel/sigmaLevelDefinition";
 import type { ToolId } from "@/domain/tools/toolId";
+import { xbarRDefinition } from "@/domain/tools/xbarR/xbarRDefinition";
 
 import { generateNormalValues, selectItem } from "./generateValues";
+import { generateGageRrInputs, generateParetoInputs } from "./tableInputs";
 import { createInputGenerator, type InputSize } from "./toolScenario";
 
 const VALUE_COUNTS: Record<InputSize, number> = {
@@ -78,5 +87,41 @@ export const INPUT_GENERATORS = {
     unitCount: COUNT_SCALES[size],
     opportunitiesPerUnit: 12,
     hasSigmaShift: seed % 2 === 1,
+  })),
+  performance: createInputGenerator(performanceDefinition, (size, seed) =>
+    buildCapabilityInputs({
+      values: generateNormalValues(VALUE_COUNTS[size], seed),
+      primaryIndexName: "ppk",
+    }),
+  ),
+  xbarR: createInputGenerator(xbarRDefinition, (size, seed) => ({
+    subgroups: splitIntoSubgroups(
+      generateNormalValues(Math.max(4, VALUE_COUNTS[size]), seed),
+      size === "smallest" ? 2 : 5,
+    ),
+    unit: "mm",
+  })),
+  gageRr: createInputGenerator(gageRrDefinition, generateGageRrInputs),
+  sampleSize: createInputGenerator(sampleSizeDefinition, (size, seed) => ({
+    standardDeviation: Math.sqrt(COUNT_SCALES[size]),
+    marginOfError: 3,
+    confidenceLevel: selectItem([0.9, 0.95, 0.9973], seed),
+    unit: "mm",
+  })),
+  pareto: createInputGenerator(paretoDefinition, generateParetoInputs),
+  histogram: createInputGenerator(histogramDefinition, (size, seed) => ({
+    values: generateNormalValues(VALUE_COUNTS[size], seed),
+    binCount: size === "largest" ? 50 : null,
+    lowerSpecLimit: null,
+    upperSpecLimit: size === "smallest" ? null : 10.25,
+    unit: "mm",
+  })),
+  power: createInputGenerator(powerDefinition, (size, seed) => ({
+    kind: "solveSampleSize" as const,
+    meanDifference: { smallest: 8, typical: 0.5, largest: 0.0047 }[size],
+    standardDeviation: 1,
+    alpha: 0.05,
+    power: selectItem([0.7, 0.9], seed),
+    unit: "mm",
   })),
 } satisfies Record<ToolId, unknown>;

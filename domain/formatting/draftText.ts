@@ -1,4 +1,5 @@
 import { splitIntoChunks } from "@/domain/arrays";
+import { removeRoundingNoise } from "@/domain/statistics/rounding";
 
 import { countDataDecimals } from "./dataDecimals";
 import { applyDecimalMark, type DecimalMark } from "./decimalMark";
@@ -35,4 +36,22 @@ export function formatDraftList(
     formatDraftNumber(value, decimalMark, decimals),
   );
   return joinTokenRows(splitIntoChunks(tokens, valuesPerLine));
+}
+
+export function formatDraftGrid(
+  rows: number[][],
+  decimalMark: DecimalMark,
+): string[][] {
+  const decimals = countDataDecimals(rows.flat());
+  return rows.map((row) =>
+    row.map((value) => formatDraftNumber(value, decimalMark, decimals)),
+  );
+}
+
+/** Formats `fraction` as a percentage without the sign: 0.025 is "2.5". */
+export function formatDraftPercent(
+  fraction: number,
+  decimalMark: DecimalMark,
+): string {
+  return formatDraftNumber(removeRoundingNoise(100 * fraction), decimalMark);
 }

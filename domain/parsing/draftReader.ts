@@ -1,6 +1,7 @@
 import type { DecimalMark } from "@/domain/formatting/decimalMark";
 import { capitalize, formatQuantity } from "@/domain/formatting/phrases";
 import type { Extent } from "@/domain/statistics/descriptive";
+import { removeRoundingNoise } from "@/domain/statistics/rounding";
 
 import type { FieldResult } from "./fieldResult";
 import { parseListField } from "./parseListField";
@@ -70,6 +71,22 @@ export class DraftReader {
       field,
       `${capitalize(noun)} must be between ${minimum} and ${maximum}.`,
     );
+  }
+
+  /** Reads a percentage within `range` and returns it as a fraction. */
+  readPercent(
+    field: string,
+    text: string,
+    noun: string,
+    range: Extent,
+  ): number | null {
+    const percent = this.readNumberInRange(
+      field,
+      text.replace(/%\s*$/, ""),
+      `${noun} in percent`,
+      range,
+    );
+    return percent === null ? null : removeRoundingNoise(percent / 100);
   }
 
   readOptionalCount(field: string, text: string): number | null {

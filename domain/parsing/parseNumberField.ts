@@ -18,7 +18,10 @@ import {
 const GROUPED_COUNT = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*$/;
 
 function normalizeField(text: string): string {
-  return joinSpaceGroups(joinNoBreakGroups(normalizeText(text).trim()));
+  return (
+    readPlainToken(text) ??
+    joinSpaceGroups(joinNoBreakGroups(normalizeText(text).trim()))
+  );
 }
 
 /** Parses one number written with either decimal mark. */

@@ -18,7 +18,13 @@ import {
   RULE_DESCRIPTIONS,
   type ChartTerms,
 } from "./controlChartSections";
-import type { Check, ChecksSection, Report, TableSection } from "./report";
+import type {
+  Check,
+  ChecksSection,
+  Conclusion,
+  Report,
+  TableSection,
+} from "./report";
 import { emphasizeText } from "./richText";
 
 const MIN_ESTABLISHED_POINT_COUNT = 20;
@@ -36,8 +42,6 @@ const RULE_MEANINGS: Record<keyof ControlChartPair, Record<RuleId, string>> = {
     R3: "The spread is usually changing steadily, as when something wears or works loose.",
   },
 };
-
-type Conclusion = Pick<Report, "verdict" | "nextStep">;
 
 function listSignals(charts: ControlChartPair, terms: ChartTerms): Check[] {
   return (["locationChart", "rangeChart"] as const).flatMap((chartKey) => {

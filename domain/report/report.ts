@@ -101,3 +101,5 @@ export interface Report {
   /** Shown collapsed, after `sections`. */
   details: ReportSection[];
 }
+
+export type Conclusion = Pick<Report, "verdict" | "nextStep">;

@@ -16,3 +16,8 @@ export function getEqualityTolerance(values: Sample): number {
   const { minimum, maximum } = findExtent(values);
   return RELATIVE_EQUALITY_TOLERANCE * Math.max(-minimum, maximum);
 }
+
+/** Drops the last-digit error of decimal scaling: 100 × 0.07 is 7, not 7.000000000000001. */
+export function removeRoundingNoise(value: number): number {
+  return Number(value.toPrecision(15));
+}

@@ -5,6 +5,13 @@ export const TOOL_IDS = [
   "aql",
   "oee",
   "sigmaLevel",
+  "performance",
+  "xbarR",
+  "gageRr",
+  "sampleSize",
+  "pareto",
+  "histogram",
+  "power",
 ] as const;
 
 export type ToolId = (typeof TOOL_IDS)[number];

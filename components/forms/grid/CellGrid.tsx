@@ -6,15 +6,18 @@ import {
   type Ref,
 } from "react";
 import { useWindowDimensions, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
-import type { CellPosition } from "@/domain/parsing/cellPosition";
+import type { CellPosition } from "@/domain/parsing/cellGrid";
 import { usePagination } from "@/hooks/usePagination";
 
+import { FieldError } from "../FieldError";
 import { Pager } from "../Pager";
 import { CELL_MARGIN, CellRow, type GridColumn } from "./CellRow";
 
+const DEFAULT_PAGE_SIZE = 10;
 const DIGIT_WIDTH = 8.8;
 const MIN_CELL_LENGTH = 6;
 
@@ -27,9 +30,10 @@ interface CellGridProps {
   rowNoun: string;
   rows: string[][];
   columns: GridColumn[];
-  pageSize: number;
+  pageSize?: number;
   /** Lets the cells of a row wrap onto several lines. */
   isWrapping?: boolean;
+  error?: string;
   invalidCells: CellPosition[];
   onChangeCell: (position: CellPosition, text: string) => void;
   /** Omitted when no row can be added. */
@@ -72,7 +76,8 @@ export function CellGrid({
   rowNoun,
   rows,
   columns,
-  pageSize,
+  pageSize = DEFAULT_PAGE_SIZE,
+  error,
   isWrapping,
   invalidCells,
   onChangeCell,
@@ -110,6 +115,12 @@ export function CellGrid({
     showItem(index);
   }
 
+  // Stable handlers let typing re-render only the edited row.
+  const handleChangeCell = useLatestCallback(onChangeCell);
+  const handleNext = useLatestCallback(focusNextCell);
+  const handleRemoveRow = useLatestCallback((rowIndex: number) =>
+    onRemoveRow?.(rowIndex),
+  );
   useImperativeHandle(ref, () => ({ focusCell }));
 
   const pageRows = rows.slice(startIndex, endIndex);
@@ -118,6 +129,14 @@ export function CellGrid({
     : undefined;
   return (
     <Column gap="sm">
+      <FieldError message={error} />
+      {error !== undefined && invalidCells.length > 0 && (
+        <Button
+          variant="link"
+          label="Go to the first problem"
+          onPress={() => focusCell(invalidCells[0])}
+        />
+      )}
       <Pager
         pagination={{
           startIndex,
@@ -141,9 +160,9 @@ export function CellGrid({
               focusRequest={
                 focusRequest?.rowIndex === rowIndex ? focusRequest : null
               }
-              onChangeCell={onChangeCell}
-              onNext={focusNextCell}
-              onRemoveRow={onRemoveRow}
+              onChangeCell={handleChangeCell}
+              onNext={handleNext}
+              onRemoveRow={onRemoveRow && handleRemoveRow}
             />
           );
         })}

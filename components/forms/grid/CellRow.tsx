@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { flexStyles, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { MIN_TOUCH_SIZE, SPACING } from "@/config/theme/metrics";
-import type { CellPosition } from "@/domain/parsing/cellPosition";
+import type { CellPosition } from "@/domain/parsing/cellGrid";
 
 import { Input, type InputProps } from "../Input";
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Column, Row } from "@/components/ui/Flex";
+import { Column } from "@/components/ui/Flex";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { MAX_PASTE_LENGTH } from "@/domain/limits";
 import {
@@ -16,7 +16,7 @@ import { useServices } from "@/hooks/useAppContext";
 
 import { FieldError } from "../FieldError";
 import { Input } from "../Input";
-import { PasteButton, PasteFeedback } from "../paste/PasteControls";
+import { PasteBar, PasteFeedback } from "../paste/PasteControls";
 import { useTablePaste } from "../paste/useTablePaste";
 import type { FieldBinding } from "../toolForm";
 import { CandidateOptions } from "./CandidateOptions";
@@ -117,16 +117,19 @@ export function NumberListField({
           onChangeText={changeText}
         />
       )}
-      <Row gap="md" style={styles.statusRow}>
-        <Column isFlexible gap="xs">
-          <FieldError message={message} />
-          {result.status === "ok" &&
-            (result.value.length > 0 || message === undefined) && (
-              <ListStatus values={result.value} />
-            )}
-        </Column>
-        <PasteButton paste={paste} targetName={label} />
-      </Row>
+      <PasteBar
+        targetName={label}
+        onPaste={paste.pasteClipboard}
+        status={
+          <>
+            <FieldError message={message} />
+            {result.status === "ok" &&
+              (result.value.length > 0 || message === undefined) && (
+                <ListStatus values={result.value} />
+              )}
+          </>
+        }
+      />
       {list.status === "ambiguous" && (
         <CandidateOptions
           candidates={list.candidates.map(({ tokens }) => tokens)}
@@ -149,5 +152,4 @@ const styles = StyleSheet.create({
     lineHeight: 22,
     textAlignVertical: "top",
   },
-  statusRow: { marginBottom: -4 },
 });

@@ -1,7 +1,10 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Column, Row } from "@/components/ui/Flex";
 import { Overlay } from "@/components/ui/Overlay";
 import { SheetPanel } from "@/components/ui/Sheet";
 import { listReadingTokens } from "@/domain/parsing/parsePastedTable";
@@ -12,23 +15,35 @@ import { ColumnPicker } from "./ColumnPicker";
 import { RemovedLinesNotice } from "./RemovedLinesNotice";
 import type { TablePaste } from "./useTablePaste";
 
-interface PasteButtonProps {
-  paste: Pick<TablePaste, "pasteClipboard">;
+interface PasteBarProps {
+  status: ReactNode;
   targetName: string;
+  onPaste: () => void;
 }
 
-export function PasteButton({
-  paste,
+/** What a list or grid holds, beside its Paste button. */
+export function PasteBar({
+  status,
   targetName,
-}: PasteButtonProps): ReactElement {
+  onPaste,
+}: PasteBarProps): ReactElement {
   return (
-    <Button
-      variant="link"
-      icon={ClipboardPaste}
-      label="Paste"
-      accessibilityLabel={`Paste ${targetName}`}
-      onPress={paste.pasteClipboard}
-    />
+    <Row gap="md" style={styles.bar}>
+      <Column isFlexible gap="xs">
+        {typeof status === "string" ? (
+          <AppText variant="caption">{status}</AppText>
+        ) : (
+          status
+        )}
+      </Column>
+      <Button
+        variant="link"
+        icon={ClipboardPaste}
+        label="Paste"
+        accessibilityLabel={`Paste ${targetName}`}
+        onPress={onPaste}
+      />
+    </Row>
   );
 }
 
@@ -93,3 +108,5 @@ export function PasteFeedback({
       );
   }
 }
+
+const styles = StyleSheet.create({ bar: { marginVertical: -4 } });

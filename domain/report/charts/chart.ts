@@ -3,7 +3,9 @@ import type { BarListChart } from "./barListChart";
 import type { ControlChart } from "./controlChart";
 import type { CurveChart } from "./curveChart";
 import type { HistogramChart } from "./histogramChart";
+import type { ParetoChart } from "./paretoChart";
 import type { ProbabilityChart } from "./probabilityChart";
+import type { SeriesChart } from "./seriesChart";
 import type { StackedBarChart } from "./stackedBarChart";
 
 /** The data of every picture. components/charts/ChartView draws each kind. */
@@ -13,5 +15,7 @@ export type Chart =
   | ControlChart
   | CurveChart
   | HistogramChart
+  | ParetoChart
   | ProbabilityChart
+  | SeriesChart
   | StackedBarChart;

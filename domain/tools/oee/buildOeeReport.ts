@@ -1,5 +1,5 @@
 import type { NumberFormatter } from "@/domain/formatting/numberFormatter";
-import type { ChartSection, Report } from "@/domain/report/report";
+import type { ChartSection, Conclusion, Report } from "@/domain/report/report";
 import { emphasizeText } from "@/domain/report/richText";
 
 import type { LossKind, OeeInputs, OeeOutputs } from "./oeeSchemas";
@@ -44,8 +44,6 @@ const LOSSES: Loss[] = [
     },
   },
 ];
-
-type Conclusion = Pick<Report, "verdict" | "nextStep">;
 
 function formatMinutes(minutes: number, formatter: NumberFormatter): string {
   const text =

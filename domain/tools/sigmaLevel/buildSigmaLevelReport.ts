@@ -4,6 +4,7 @@ import {
 } from "@/domain/formatting/numberFormatter";
 import type { Figure } from "@/domain/report/headline";
 import type {
+  Conclusion,
   NextStep,
   Report,
   TableSection,
@@ -21,7 +22,7 @@ const TOP_LEVEL = 6;
 /** Above this DPMO, "1 in N" reads worse than a percentage. */
 const MAX_RATIO_DPMO = 100_000;
 
-type Conclusion = Pick<Report, "verdict" | "nextStep"> & { figure: Figure };
+type SigmaConclusion = Conclusion & { figure: Figure };
 
 function buildScale(
   sigmaLevel: number,
@@ -76,7 +77,7 @@ function concludeFromLevel(
   dpmo: number,
   hasSigmaShift: boolean,
   formatter: NumberFormatter,
-): Conclusion {
+): SigmaConclusion {
   const ratioText =
     dpmo < 1
       ? "Fewer than 1 defect in a million"
@@ -105,7 +106,7 @@ function concludeFromZeroDefects(
   dpmoUpperBound: number | null,
   hasSigmaShift: boolean,
   formatter: NumberFormatter,
-): Conclusion {
+): SigmaConclusion {
   return {
     figure: { kind: "text", value: "> 6σ" },
     verdict: {
@@ -140,7 +141,7 @@ function concludeFromZeroDefects(
   };
 }
 
-const ALL_DEFECTIVE_CONCLUSION: Conclusion = {
+const ALL_DEFECTIVE_CONCLUSION: SigmaConclusion = {
   figure: { kind: "text", value: NOT_AVAILABLE },
   verdict: {
     appearance: "provisional",
@@ -159,7 +160,7 @@ function buildConclusion(
   { hasSigmaShift }: SigmaLevelInputs,
   outputs: SigmaLevelOutputs,
   formatter: NumberFormatter,
-): Conclusion {
+): SigmaConclusion {
   const { sigmaLevel, dpmo, dpmoUpperBound } = outputs;
   if (sigmaLevel !== null)
     return concludeFromLevel(sigmaLevel, dpmo, hasSigmaShift, formatter);

@@ -1,4 +1,0 @@
-export interface CellPosition {
-  rowIndex: number;
-  columnIndex: number;
-}
