@@ -92,6 +92,24 @@ export const TOOL_CATALOG: Record<ToolId, CatalogEntry> = {
     question: "Could a test miss it?",
     group: "Quality Tools",
   },
+  fmea: {
+    name: "FMEA",
+    subtitle: "Failure modes and effects",
+    question: "Which risk comes first?",
+    group: "Quality Tools",
+  },
+  fishbone: {
+    name: "Fishbone",
+    subtitle: "Ishikawa diagram",
+    question: "What could cause it?",
+    group: "Quality Tools",
+  },
+  hypothesisTest: {
+    name: "Hypothesis test",
+    subtitle: "Five t and z tests",
+    question: "Is the difference real?",
+    group: "Quality Tools",
+  },
 };
 
 export function listGroupTools(group: ToolGroup): ToolId[] {

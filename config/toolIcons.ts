@@ -5,9 +5,12 @@ import ChartColumnDecreasing from "lucide-react-native/icons/chart-column-decrea
 import ChartLine from "lucide-react-native/icons/chart-line";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Crosshair from "lucide-react-native/icons/crosshair";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Gauge from "lucide-react-native/icons/gauge";
+import GitFork from "lucide-react-native/icons/git-fork";
 import Hash from "lucide-react-native/icons/hash";
 import Ruler from "lucide-react-native/icons/ruler";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Sigma from "lucide-react-native/icons/sigma";
 import Target from "lucide-react-native/icons/target";
 import Zap from "lucide-react-native/icons/zap";
@@ -27,4 +30,7 @@ export const TOOL_ICONS: Record<ToolId, LucideIcon> = {
   pareto: ChartColumnDecreasing,
   histogram: ChartColumn,
   power: Zap,
+  fmea: ShieldAlert,
+  fishbone: GitFork,
+  hypothesisTest: FlaskConical,
 };

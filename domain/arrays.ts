@@ -51,3 +51,11 @@ export function listEvenlySpaced(
 export function transposeRows<Item>(rows: Item[][]): Item[][] {
   return rows[0].map((_, columnIndex) => rows.map((row) => row[columnIndex]));
 }
+
+export function moveItem<Item>(
+  items: Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  return insertAt(removeAt(items, fromIndex), toIndex, items[fromIndex]);
+}

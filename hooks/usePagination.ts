@@ -9,7 +9,7 @@ export interface Pagination {
   showItem: (index: number) => void;
 }
 
-/** Bounds the mounted rows of a long form, whose scroll view cannot hold a virtualized list. */
+/** Bounds the mounted rows of a long page, whose scroll view cannot hold a virtualized list. */
 export function usePagination(itemCount: number, pageSize: number): Pagination {
   const [shownIndex, showItem] = useState(0);
   const pageIndex = Math.floor(

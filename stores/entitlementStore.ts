@@ -50,6 +50,9 @@ export function createEntitlementStore(
       startedRequestCount += 1;
       const requestNumber = startedRequestCount;
       const status = await entitlementService.getEntitlement();
+      // Offline, a store answers from its cache and cannot see a renewal, so the grace rule applies instead.
+      if (!status.isPro && (await services.isOffline()))
+        throw new Error("Cannot verify a missing entitlement while offline");
       // A slow response from before a purchase must not undo it.
       if (requestNumber < appliedRequestNumber) return;
       appliedRequestNumber = requestNumber;

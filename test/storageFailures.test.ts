@@ -1,7 +1,6 @@
 import { buildSettingsEntry } from "@/dev/data/storedEntries";
 import { createNodeServices } from "@/dev/fakes/createNodeServices";
 import { MemoryStorage } from "@/dev/fakes/memoryStorage";
-import { listIndices } from "@/domain/arrays";
 import { createStores, loadLaunchState } from "@/stores/createStores";
 
 import {

@@ -7,6 +7,8 @@ import { BandScaleView } from "./BandScaleView";
 import { BarListView } from "./BarListView";
 import { ControlChartView } from "./ControlChartView";
 import { CurveView } from "./CurveView";
+import { DistributionView } from "./DistributionView";
+import { FishboneView } from "./FishboneView";
 import { HistogramView } from "./HistogramView";
 import { ParetoView } from "./ParetoView";
 import type { ChartProps } from "./primitives";
@@ -34,6 +36,10 @@ function ChartContent({ chart, width }: ChartProps<Chart>): ReactElement {
       return <SeriesView chart={chart} width={width} />;
     case "pareto":
       return <ParetoView chart={chart} width={width} />;
+    case "fishbone":
+      return <FishboneView chart={chart} width={width} />;
+    case "distribution":
+      return <DistributionView chart={chart} width={width} />;
   }
 }
 

@@ -19,6 +19,13 @@ const NUMBER_PROPS: TextInputProps = {
 
 const KEYBOARD_PROPS = {
   text: { autoCapitalize: "sentences", returnKeyType: "next" },
+  // Wraps as it grows; the return key still moves on.
+  sentence: {
+    autoCapitalize: "sentences",
+    returnKeyType: "next",
+    multiline: true,
+    scrollEnabled: false,
+  },
   // "numeric" is signed on Android, where "decimal-pad" is not.
   number: { ...NUMBER_PROPS, keyboardType: "numeric" },
   positive: { ...NUMBER_PROPS, keyboardType: "decimal-pad" },
@@ -90,7 +97,7 @@ export function Input({
       onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
-        kind !== "text" && styles.numeric,
+        "keyboardType" in KEYBOARD_PROPS[kind] && styles.numeric,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
         style,

@@ -27,7 +27,8 @@ export const BILLING_NOTICES: Record<
   unconfirmed: {
     tone: "warning",
     title: "The store has not confirmed Pro yet",
-    message: "Tap Restore in a moment. There is no need to buy again.",
+    message:
+      "Don’t buy again. Tap Restore in a moment, or check Manage subscription in Settings.",
   },
   nothingToRestore: {
     tone: "neutral",

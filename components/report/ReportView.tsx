@@ -16,6 +16,7 @@ const WIDE_TABLET_COLUMN_RATIO = 1.6;
 interface Arrangement {
   firstColumn: ReportSection[];
   secondColumn: ReportSection[];
+  fullWidth: ReportSection[];
 }
 
 /** Tablets show words beside figures and pictures; phones keep the report's order. */
@@ -23,14 +24,21 @@ function arrangeSections(
   sections: ReportSection[],
   isTablet: boolean,
 ): Arrangement {
-  if (!isTablet) return { firstColumn: [], secondColumn: sections };
+  if (!isTablet)
+    return { firstColumn: [], secondColumn: sections, fullWidth: [] };
+  const fullWidth = sections.filter(
+    (section) => section.kind === "chart" && section.isFullWidth,
+  );
   const selectSections = (...kinds: ReportSection["kind"][]): ReportSection[] =>
-    sections.filter(({ kind }) => kinds.includes(kind));
+    sections.filter(
+      (section) => kinds.includes(section.kind) && !fullWidth.includes(section),
+    );
   return {
+    fullWidth,
     firstColumn: selectSections("note", "checks"),
     secondColumn: [
       ...selectSections("metrics"),
-      ...selectSections("chart", "table"),
+      ...selectSections("chart", "table", "ranking"),
     ],
   };
 }
@@ -56,25 +64,32 @@ function Details({ sections }: { sections: ReportSection[] }): ReactElement {
 
 export function ReportView({ report }: { report: Report }): ReactElement {
   const { isTablet, isWideTablet } = useLayout();
-  const { firstColumn, secondColumn } = arrangeSections(
+  const { firstColumn, secondColumn, fullWidth } = arrangeSections(
     report.sections,
     isTablet,
   );
+  const hasSecondColumn = secondColumn.length > 0;
+  const nextStep = <NextStepCard {...report.nextStep} />;
   const details = report.details.length > 0 && (
     <Details sections={report.details} />
   );
   return (
-    <TwoColumns ratio={isWideTablet ? WIDE_TABLET_COLUMN_RATIO : 1}>
-      <>
-        <VerdictCard headline={report.headline} verdict={report.verdict} />
-        <NextStepCard {...report.nextStep} />
-        {firstColumn.map(renderSection)}
-        {isTablet && details}
-      </>
-      <>
-        {secondColumn.map(renderSection)}
-        {!isTablet && details}
-      </>
-    </TwoColumns>
+    <>
+      <TwoColumns
+        ratio={isWideTablet && hasSecondColumn ? WIDE_TABLET_COLUMN_RATIO : 1}
+      >
+        <>
+          <VerdictCard headline={report.headline} verdict={report.verdict} />
+          {hasSecondColumn && nextStep}
+          {firstColumn.map(renderSection)}
+          {isTablet && details}
+        </>
+        <>
+          {hasSecondColumn ? secondColumn.map(renderSection) : nextStep}
+          {!isTablet && details}
+        </>
+      </TwoColumns>
+      {fullWidth.map(renderSection)}
+    </>
   );
 }

@@ -9,6 +9,7 @@ import type { ReportSection } from "@/domain/report/report";
 
 import { CheckList } from "./CheckList";
 import { MetricTiles } from "./MetricTiles";
+import { RankingView } from "./RankingView";
 import { TableView } from "./TableView";
 
 interface SectionProps {
@@ -31,6 +32,8 @@ export function SectionContent({ section }: SectionProps): ReactElement {
       return <CheckList checks={section.checks} />;
     case "table":
       return <TableView section={section} />;
+    case "ranking":
+      return <RankingView section={section} />;
     case "note":
       return (
         <Column gap="sm">
@@ -43,7 +46,8 @@ export function SectionContent({ section }: SectionProps): ReactElement {
 }
 
 export function SectionView({ section }: SectionProps): ReactElement {
-  if (section.kind === "metrics") return <SectionContent section={section} />;
+  if (section.kind === "metrics" || section.kind === "ranking")
+    return <SectionContent section={section} />;
   if (section.kind === "note" && section.tone) {
     return (
       <Notice

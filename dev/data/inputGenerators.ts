@@ -8,8 +8,11 @@ import {
 } from "@/domain/tools/aql/aqlSchemas";
 import { capabilityDefinition } from "@/domain/tools/capability/capabilityDefinition";
 import type { CapabilityInputs } from "@/domain/tools/capability/capabilitySchemas";
+import { fishboneDefinition } from "@/domain/tools/fishbone/fishboneDefinition";
+import { fmeaDefinition } from "@/domain/tools/fmea/fmeaDefinition";
 import { gageRrDefinition } from "@/domain/tools/gageRr/gageRrDefinition";
 import { histogramDefinition } from "@/domain/tools/histogram/histogramDefinition";
+import { hypothesisTestDefinition } from "@/domain/tools/hypothesisTest/hypothesisTestDefinition";
 import { imrDefinition } from "@/domain/tools/imr/imrDefinition";
 import { oeeDefinition } from "@/domain/tools/oee/oeeDefinition";
 import { paretoDefinition } from "@/domain/tools/pareto/paretoDefinition";
@@ -21,7 +24,13 @@ import type { ToolId } from "@/domain/tools/toolId";
 import { xbarRDefinition } from "@/domain/tools/xbarR/xbarRDefinition";
 
 import { generateNormalValues, selectItem } from "./generateValues";
-import { generateGageRrInputs, generateParetoInputs } from "./tableInputs";
+import {
+  generateFishboneInputs,
+  generateFmeaInputs,
+  generateHypothesisTestInputs,
+  generateGageRrInputs,
+  generateParetoInputs,
+} from "./structuredInputs";
 import { createInputGenerator, type InputSize } from "./toolScenario";
 
 const VALUE_COUNTS: Record<InputSize, number> = {
@@ -124,4 +133,9 @@ export const INPUT_GENERATORS = {
     power: selectItem([0.7, 0.9], seed),
     unit: "mm",
   })),
+  fmea: createInputGenerator(fmeaDefinition, generateFmeaInputs),
+  fishbone: createInputGenerator(fishboneDefinition, generateFishboneInputs),
+  hypothesisTest: createInputGenerator(hypothesisTestDefinition, (size, seed) =>
+    generateHypothesisTestInputs(VALUE_COUNTS[size], seed),
+  ),
 } satisfies Record<ToolId, unknown>;

@@ -38,6 +38,13 @@ function formatSectionLines(section: ReportSection): string[] {
       return section.checks.map(({ title, detail }) => `- ${title}: ${detail}`);
     case "table":
       return formatTableRows(section);
+    case "ranking":
+      return section.items.flatMap(
+        ({ title, scoreText, factors, details, alert }, index) => [
+          `${index + 1}. ${title}: ${scoreText} (${factors.join(" × ")})`,
+          ...details.concat(alert ?? []).map((line) => `   ${line}`),
+        ],
+      );
     case "note":
       return section.paragraphs;
   }

@@ -65,6 +65,8 @@ export interface ChartSection {
   subtitle: string;
   /** Replaces the picture for screen readers and in shared text. */
   summary: string;
+  /** Spans both columns on a tablet. */
+  isFullWidth?: boolean;
   chart: Chart;
 }
 
@@ -89,8 +91,31 @@ export interface NoteSection {
   paragraphs: string[];
 }
 
+export interface RankedItem {
+  title: string;
+  scoreText: string;
+  /** The score as a share of its maximum. */
+  percent: number;
+  /** The labelled factors whose product is the score. */
+  factors: string[];
+  details: string[];
+  alert: string | null;
+}
+
+export interface RankingSection {
+  kind: "ranking";
+  title: string;
+  thresholdPercent: number;
+  items: RankedItem[];
+}
+
 export type ReportSection =
-  MetricsSection | ChartSection | ChecksSection | TableSection | NoteSection;
+  | MetricsSection
+  | ChartSection
+  | ChecksSection
+  | TableSection
+  | NoteSection
+  | RankingSection;
 
 /** Everything that the Result screen, shared text and History say about one calculation. */
 export interface Report {

@@ -1,16 +1,19 @@
-/** Stored in every record: an id is never renamed or removed. */
+/** In display order. Stored in every record: an id is never renamed or removed. */
 export const TOOL_IDS = [
   "capability",
-  "imr",
-  "aql",
-  "oee",
-  "sigmaLevel",
   "performance",
+  "imr",
   "xbarR",
+  "aql",
   "gageRr",
   "sampleSize",
+  "oee",
+  "sigmaLevel",
   "pareto",
   "histogram",
+  "fmea",
+  "fishbone",
+  "hypothesisTest",
   "power",
 ] as const;
 

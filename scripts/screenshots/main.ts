@@ -5,6 +5,7 @@ import type { Page } from "playwright-core";
 import { startPreview, type Preview } from "../preview/startPreview";
 import { APP_STATES } from "./appStates";
 import { CAPABILITY_STATES } from "./capabilityStates";
+import { PRO_STATES } from "./proStates";
 import type { ScreenState } from "./screenState";
 import { TOOL_STATES } from "./toolStates";
 
@@ -41,7 +42,6 @@ async function captureState(
     deviceScaleFactor: 2,
     hasTouch: true,
   });
-  await state.preparePage?.(page);
   await page.goto(preview.origin);
   await page.getByRole("heading").first().waitFor();
   await state.navigate?.(page);
@@ -67,9 +67,12 @@ async function main(): Promise<void> {
       schemes: { type: "string", default: "light,dark" },
     },
   });
-  const states = [...APP_STATES, ...CAPABILITY_STATES, ...TOOL_STATES].filter(
-    ({ name }) => new RegExp(values.only).test(name),
-  );
+  const states = [
+    ...APP_STATES,
+    ...CAPABILITY_STATES,
+    ...PRO_STATES,
+    ...TOOL_STATES,
+  ].filter(({ name }) => new RegExp(values.only).test(name));
   const preview = await startPreview();
   try {
     for (const state of states) {

@@ -5,8 +5,6 @@ import type { StoredEntries } from "@/dev/data/storedEntries";
 export interface ScreenState {
   name: string;
   entries?: StoredEntries;
-  /** Runs before the app loads. */
-  preparePage?: (page: Page) => Promise<unknown>;
   /** Leads from the first screen to the state. */
   navigate?: (page: Page) => Promise<unknown>;
   /** Keeps the device's height instead of growing to show all content. */

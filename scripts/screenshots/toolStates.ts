@@ -2,10 +2,10 @@ import type { Page } from "playwright-core";
 
 import { TOOL_CATALOG } from "@/config/toolCatalog";
 import { INPUT_GENERATORS } from "@/dev/data/inputGenerators";
-import { buildDraftEntry } from "@/dev/data/storedEntries";
+import { buildDraftEntry, buildProEntries } from "@/dev/data/storedEntries";
 import { TOOL_IDS, type ToolId } from "@/domain/tools/toolId";
 
-import { getControl, pressButtons } from "../preview/pageActions";
+import { getControl, pressButtons, pressControl } from "../preview/pageActions";
 import type { ScreenState } from "./screenState";
 
 async function expandDetails(page: Page): Promise<void> {
@@ -45,4 +45,25 @@ function listToolStates(toolId: ToolId): ScreenState[] {
   return states.map((state) => ({ ...state, name: `${toolId}-${state.name}` }));
 }
 
-export const TOOL_STATES = TOOL_IDS.flatMap(listToolStates);
+const SHEET_STATES: ScreenState[] = [
+  {
+    name: "aql-sheet",
+    isFixedHeight: true,
+    navigate: (page) =>
+      pressButtons(page, "AQL").then(() => pressControl(page, "More", "radio")),
+  },
+  {
+    name: "fmea-sheet",
+    isFixedHeight: true,
+    navigate: (page) =>
+      pressButtons(page, "FMEA", "Use sample data", /^Severity/),
+  },
+];
+
+export const TOOL_STATES = [
+  ...TOOL_IDS.flatMap(listToolStates),
+  ...SHEET_STATES,
+].map((state) => ({
+  ...state,
+  entries: { ...buildProEntries(), ...state.entries },
+}));

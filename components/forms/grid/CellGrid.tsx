@@ -10,11 +10,11 @@ import useLatestCallback from "use-latest-callback";
 
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
+import { Pager } from "@/components/ui/Pager";
 import type { CellPosition } from "@/domain/parsing/cellGrid";
 import { usePagination } from "@/hooks/usePagination";
 
 import { FieldError } from "../FieldError";
-import { Pager } from "../Pager";
 import { CELL_MARGIN, CellRow, type GridColumn } from "./CellRow";
 
 const DEFAULT_PAGE_SIZE = 10;

@@ -2,6 +2,8 @@ import type { BandScaleChart } from "./bandScaleChart";
 import type { BarListChart } from "./barListChart";
 import type { ControlChart } from "./controlChart";
 import type { CurveChart } from "./curveChart";
+import type { DistributionChart } from "./distributionChart";
+import type { FishboneChart } from "./fishboneChart";
 import type { HistogramChart } from "./histogramChart";
 import type { ParetoChart } from "./paretoChart";
 import type { ProbabilityChart } from "./probabilityChart";
@@ -14,6 +16,8 @@ export type Chart =
   | BarListChart
   | ControlChart
   | CurveChart
+  | DistributionChart
+  | FishboneChart
   | HistogramChart
   | ParetoChart
   | ProbabilityChart

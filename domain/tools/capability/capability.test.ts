@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { generateNormalValues } from "@/dev/data/generateValues";
 import { buildCapabilityInputs } from "@/dev/data/inputGenerators";

@@ -1,5 +1,33 @@
 import { CONTROL_CHART_CONSTANTS_TABLE } from "@/domain/reference/controlChartConstantsTable";
 import type { FormulaPage } from "@/domain/reference/formulaPage";
+import type { ChecksSection } from "@/domain/report/report";
+
+export const BANDS_SECTION: ChecksSection = {
+  kind: "checks",
+  title: "Bands, after rounding to 2 decimals",
+  checks: [
+    {
+      tone: "danger",
+      title: "Below 1.00: not capable",
+      detail: "The process spills over a limit.",
+    },
+    {
+      tone: "warning",
+      title: "1.00 to 1.32: marginal",
+      detail: "It just fits. A small shift makes scrap.",
+    },
+    {
+      tone: "success",
+      title: "1.33 to 1.66: capable",
+      detail: "It fits with room to spare.",
+    },
+    {
+      tone: "success",
+      title: "1.67 and above: excellent",
+      detail: "Often asked for on critical features.",
+    },
+  ],
+};
 
 export const CAPABILITY_FORMULA_PAGE: FormulaPage = {
   introduction:
@@ -57,32 +85,7 @@ export const CAPABILITY_FORMULA_PAGE: FormulaPage = {
         },
       ],
     },
-    {
-      kind: "checks",
-      title: "Bands, after rounding to 2 decimals",
-      checks: [
-        {
-          tone: "danger",
-          title: "Below 1.00: not capable",
-          detail: "The process spills over a limit.",
-        },
-        {
-          tone: "warning",
-          title: "1.00 to 1.32: marginal",
-          detail: "It just fits. A small shift makes scrap.",
-        },
-        {
-          tone: "success",
-          title: "1.33 to 1.66: capable",
-          detail: "It fits with room to spare.",
-        },
-        {
-          tone: "success",
-          title: "1.67 and above: excellent",
-          detail: "Often asked for on critical features.",
-        },
-      ],
-    },
+    BANDS_SECTION,
     {
       kind: "example",
       title: "Worked example",

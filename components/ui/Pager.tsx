@@ -2,9 +2,9 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/ui/AppText";
-import { flexStyles, Row } from "@/components/ui/Flex";
-import { IconButton } from "@/components/ui/IconButton";
+import { AppText } from "./AppText";
+import { flexStyles, Row } from "./Flex";
+import { IconButton } from "./IconButton";
 import type { Pagination } from "@/hooks/usePagination";
 
 export function Pager({
