@@ -8,6 +8,7 @@ import {
   FAKE_PURCHASE_KEY,
   type FakePurchase,
 } from "../fakes/createFakeEntitlementService";
+import { INPUT_GENERATORS } from "./inputGenerators";
 import type { ToolScenario } from "./toolScenario";
 
 const RECORD_INTERVAL_MS = 5.2 * millisecondsInHour;
@@ -92,4 +93,17 @@ export function repeatRun(
     ...run,
     payload: { ...run.payload, label: `Lot ${index + 1}` },
   }));
+}
+
+/** Summaries without payloads: all that launch and History read, and all that a browser's storage quota holds of 10,000. */
+export function buildSummaryEntries(recordCount: number): StoredEntries {
+  const entries = buildHistoryEntries(
+    repeatRun(INPUT_GENERATORS.aql.runSample(), recordCount),
+    new Date(),
+  );
+  return Object.fromEntries(
+    Object.entries(entries).filter(([key]) =>
+      key.startsWith("calculation-summary/"),
+    ),
+  );
 }
