@@ -71,7 +71,7 @@ export function layOutControlChart(
       limitLines.flatMap(({ name, valueText }) => [name, valueText]),
     );
   const x = scaleLinear(
-    [firstPointNumber, firstPointNumber + chart.points.length - 1],
+    [1, firstPointNumber + chart.points.length - 1],
     [PLOT_INSET, plotRight - PLOT_INSET],
   );
   const points = chart.points.map((value, index): Point => [

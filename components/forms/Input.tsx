@@ -98,6 +98,7 @@ export function Input({
       style={[
         styles.input,
         "keyboardType" in KEYBOARD_PROPS[kind] && styles.numeric,
+        kind === "sentence" && styles.sentence,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
         style,
@@ -119,6 +120,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputBorder,
     borderRadius: RADIUS.control,
   },
+  // iOS aligns multiline text to the top; this centres a single line.
+  sentence: { paddingTop: 13, textAlignVertical: "top" },
   numeric: { fontVariant: ["tabular-nums"] },
   focused: {
     borderColor: colors.link,

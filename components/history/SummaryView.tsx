@@ -55,27 +55,25 @@ export function SummaryView({
       {!isCompact && <IconTile icon={TOOL_ICONS[summary.toolId]} />}
       <Column isFlexible>
         <Row style={styles.line}>
-          <Row gap="xs" isFlexible style={styles.title}>
-            <AppText
-              variant="bodyStrong"
-              numberOfLines={2}
-              style={flexStyles.shrink}
-            >
-              {summary.title}
-            </AppText>
-            {summary.isFavorite && (
-              <Icon icon={Star} color="link" size={13} isFilled />
-            )}
-          </Row>
-          <AppText variant="bodyStrong">
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {summary.title}
+          </AppText>
+          <AppText variant="bodyStrong" style={styles.trailing}>
             {formatHeadline(summary.headline, formatter)}
           </AppText>
         </Row>
         <Row style={styles.line}>
-          <AppText variant="caption">
-            {listAttributes(summary).join(" · ")}
-          </AppText>
-          <Badge {...summary.badge} isInline />
+          <Row gap="xs" style={flexStyles.shrink}>
+            {summary.isFavorite && (
+              <Icon icon={Star} color="link" size={12} isFilled />
+            )}
+            <AppText variant="caption" style={flexStyles.shrink}>
+              {listAttributes(summary).join(" · ")}
+            </AppText>
+          </Row>
+          <Row style={styles.trailing}>
+            <Badge {...summary.badge} isInline />
+          </Row>
         </Row>
       </Column>
     </Row>
@@ -83,11 +81,7 @@ export function SummaryView({
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexWrap: "wrap",
-    alignItems: "flex-start",
-    justifyContent: "space-between",
-    rowGap: 0,
-  },
-  title: { minWidth: 100 },
+  line: { flexWrap: "wrap", alignItems: "flex-start", rowGap: 0 },
+  title: { flexBasis: 100, flexGrow: 1 },
+  trailing: { flexShrink: 1, marginLeft: "auto" },
 });

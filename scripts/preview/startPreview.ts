@@ -55,6 +55,10 @@ export async function startPreview(): Promise<Preview> {
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
         ...options,
       });
+      // With loopback as its only network, Chromium would report being offline.
+      await page.addInitScript(
+        "Object.defineProperty(navigator, 'onLine', { value: true })",
+      );
       page.setDefaultTimeout(ACTION_TIMEOUT_MS);
       return page;
     },

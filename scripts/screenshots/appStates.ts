@@ -137,9 +137,9 @@ const FAILURE_STATES: ScreenState[] = [
     name: "unexpected-error",
     navigate: async (page) => {
       await page.evaluate(
-        "Number.prototype.toFixed = () => { throw new Error('Injected render failure'); }; null",
+        "Math.log10 = () => { throw new Error('Injected render failure'); }; null",
       );
-      await pressButtons(page, "New study");
+      await pressButtons(page, "New study", "Use sample data");
     },
   },
 ];

@@ -15,7 +15,12 @@ import type { CellPosition } from "@/domain/parsing/cellGrid";
 import { usePagination } from "@/hooks/usePagination";
 
 import { FieldError } from "../FieldError";
-import { CELL_MARGIN, CellRow, type GridColumn } from "./CellRow";
+import {
+  CELL_MARGIN,
+  CellRow,
+  ColumnHeaders,
+  type GridColumn,
+} from "./CellRow";
 
 const DEFAULT_PAGE_SIZE = 10;
 const DIGIT_WIDTH = 8.8;
@@ -146,6 +151,13 @@ export function CellGrid({
         }}
       />
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {columns.length > 1 && !isWrapping && (
+          <ColumnHeaders
+            rowNoun={rowNoun}
+            columns={columns}
+            onRemoveRow={onRemoveRow}
+          />
+        )}
         {pageRows.map((cells, offset) => {
           const rowIndex = startIndex + offset;
           return (

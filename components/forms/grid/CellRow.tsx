@@ -117,11 +117,34 @@ export const CellRow = memo(function CellRow({
   );
 });
 
+export function ColumnHeaders({
+  rowNoun,
+  columns,
+  onRemoveRow,
+}: Pick<CellRowProps, "rowNoun" | "columns" | "onRemoveRow">): ReactElement {
+  return (
+    <View
+      aria-hidden
+      style={[flexStyles.row, onRemoveRow && styles.removableHeaders]}
+    >
+      <AppText variant="caption" style={styles.rowNumber}>
+        {rowNoun}
+      </AppText>
+      {columns.map(({ placeholder, flex = 1 }, index) => (
+        <AppText key={index} variant="caption" align="center" style={{ flex }}>
+          {placeholder}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   cell: { padding: CELL_MARGIN },
   input: { minHeight: MIN_TOUCH_SIZE },
   denseInput: { paddingHorizontal: 2, fontSize: 14, textAlign: "center" },
   heading: { marginBottom: -SPACING.xs },
   rowNumber: { minWidth: 28 },
+  removableHeaders: { paddingRight: MIN_TOUCH_SIZE - SPACING.md },
   removeButton: { marginRight: -SPACING.md },
 });

@@ -13,6 +13,7 @@ import { validateNumberList } from "@/domain/parsing/parseListField";
 import { parseNumberList } from "@/domain/parsing/parseNumberList";
 import { formatCellsAsList } from "@/domain/parsing/table/formatCells";
 import { useServices } from "@/hooks/useAppContext";
+import { useLayout } from "@/hooks/useLayout";
 
 import { FieldError } from "../FieldError";
 import { Input } from "../Input";
@@ -47,6 +48,7 @@ export function NumberListField({
   subgrouping,
 }: NumberListFieldProps): ReactElement {
   const { decimalMark } = useServices();
+  const { isTablet, isShort } = useLayout();
   const [mode, setMode] = useState<EntryMode>("list");
   const list = parseNumberList({
     text: text.replace(INCOMPLETE_LAST_TOKEN, ""),
@@ -108,7 +110,7 @@ export function NumberListField({
           value={text}
           isInvalid={message !== undefined}
           onChangeText={changeText}
-          style={styles.input}
+          style={[styles.input, isTablet && !isShort && styles.tallInput]}
         />
       ) : (
         <ValueRows
@@ -152,4 +154,5 @@ const styles = StyleSheet.create({
     lineHeight: 22,
     textAlignVertical: "top",
   },
+  tallInput: { height: 274 },
 });

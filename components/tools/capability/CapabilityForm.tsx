@@ -50,21 +50,21 @@ export function CapabilityForm({
     onChange({ subgroupSize });
   return (
     <TwoColumns>
+      <Card
+        title="Measurements"
+        subtitle="In the order the parts were made."
+        action={sampleButton}
+      >
+        <NumberListField
+          label="Measurements"
+          subgrouping={{
+            size: draft.subgroupSize,
+            onChangeSize: changeSubgroupSize,
+          }}
+          {...bindField("values")}
+        />
+      </Card>
       <>
-        <Card
-          title="Measurements"
-          subtitle="In the order the parts were made."
-          action={sampleButton}
-        >
-          <NumberListField
-            label="Measurements"
-            subgrouping={{
-              size: draft.subgroupSize,
-              onChangeSize: changeSubgroupSize,
-            }}
-            {...bindField("values")}
-          />
-        </Card>
         <Card
           title="Specification"
           subtitle="One limit is enough. The target is optional."
@@ -85,31 +85,31 @@ export function CapabilityForm({
             ]}
           />
         </Card>
+        <Card>
+          <StepperField
+            label="Subgroup size"
+            hint={describeSubgroups(
+              list.status === "ok" ? list.value.length : 0,
+              draft.subgroupSize,
+            )}
+            value={draft.subgroupSize}
+            minimum={1}
+            maximum={MAX_SUBGROUP_SIZE}
+            onChange={changeSubgroupSize}
+          />
+          <ChoiceField
+            label={`${INDEX_LABELS[primaryIndexName]} you need`}
+            options={REQUIRED_INDICES.map((value) => ({
+              value,
+              label: formatter.formatFixed(value, INDEX_DECIMALS),
+            }))}
+            value={draft.requiredIndex}
+            onChange={(requiredIndex) => onChange({ requiredIndex })}
+          />
+          {labelField}
+          <UnitField {...bindField("unit")} />
+        </Card>
       </>
-      <Card>
-        <StepperField
-          label="Subgroup size"
-          hint={describeSubgroups(
-            list.status === "ok" ? list.value.length : 0,
-            draft.subgroupSize,
-          )}
-          value={draft.subgroupSize}
-          minimum={1}
-          maximum={MAX_SUBGROUP_SIZE}
-          onChange={changeSubgroupSize}
-        />
-        <ChoiceField
-          label={`${INDEX_LABELS[primaryIndexName]} you need`}
-          options={REQUIRED_INDICES.map((value) => ({
-            value,
-            label: formatter.formatFixed(value, INDEX_DECIMALS),
-          }))}
-          value={draft.requiredIndex}
-          onChange={(requiredIndex) => onChange({ requiredIndex })}
-        />
-        {labelField}
-        <UnitField {...bindField("unit")} />
-      </Card>
     </TwoColumns>
   );
 }

@@ -13,6 +13,6 @@ export const HISTOGRAM_SAMPLE_INPUTS: HistogramInputs = {
   ],
   binCount: null,
   lowerSpecLimit: 23,
-  upperSpecLimit: 27,
+  upperSpecLimit: 26.8,
   unit: "N·m",
 };

@@ -13,7 +13,7 @@ import { emphasizeText } from "@/domain/report/richText";
 import { calculateSampleSize } from "./calculateSampleSize";
 import type { SampleSizeInputs, SampleSizeOutputs } from "./sampleSizeSchemas";
 
-const POINT_COUNT = 31;
+const POINT_COUNT = 10;
 const COMMON_CONFIDENCE_LEVELS = [0.9, 0.95, 0.99];
 
 function buildCurveSection(
