@@ -9,6 +9,12 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+// react-native-draggable-flatlist uses the deprecated InteractionManager.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  __esModule: true,
+  default: (key, message) =>
+    key !== "interaction-manager-deprecated" && console.warn(message),
+}));
 
 jest.useFakeTimers();
 

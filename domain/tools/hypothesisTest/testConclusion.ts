@@ -51,7 +51,8 @@ function buildBadge({
   const label = isNullRejected ? "Significant" : "Not significant";
   if (hasLowExpectedCount)
     return { label: `${label} · few counts`, tone: "warning" };
-  return { label, tone: isNullRejected ? "success" : "neutral" };
+  // Never green: a real difference may be bad news.
+  return { label, tone: isNullRejected ? "warning" : "neutral" };
 }
 
 function buildNextStep({
