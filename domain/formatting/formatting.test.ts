@@ -57,3 +57,13 @@ test("formatNumberedItems counts the numbers beyond maxGroupCount", () => {
     "values 1, 3 and 2 more",
   );
 });
+
+test("formatValue resolves a spread smaller than the last recorded digit", () => {
+  expect(
+    createMeasurementFormatter(
+      formatter,
+      [10.01, 10.01, 10.02],
+      "",
+    ).formatValue(10.0189),
+  ).toBe("10.0189");
+});

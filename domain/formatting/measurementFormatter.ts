@@ -1,3 +1,5 @@
+import { calculateStandardDeviation } from "@/domain/statistics/descriptive";
+
 import { countDataDecimals, countDecimalsForDigits } from "./dataDecimals";
 import { formatDraftNumber } from "./draftText";
 import type { NumberFormatter } from "./numberFormatter";
@@ -8,7 +10,7 @@ const MIN_SIGMA_DIGITS = 3;
 /** Formats figures in the unit of a data set. */
 export interface MeasurementFormatter {
   dataDecimals: number;
-  /** A mean or control limit: at least the decimals of the data. */
+  /** A mean or control limit: at least the decimals of the data, and enough to resolve its spread. */
   formatValue: (value: number) => string;
   /** A distance in a sentence: also at least two significant digits. */
   formatSpread: (value: number) => string;
@@ -27,7 +29,12 @@ export function createMeasurementFormatter(
   unit: string,
 ): MeasurementFormatter {
   const dataDecimals = countDataDecimals(values);
-  const decimals = Math.max(formatter.decimals, dataDecimals);
+  const spread = values.length > 1 ? calculateStandardDeviation(values) : 0;
+  const decimals = Math.max(
+    formatter.decimals,
+    dataDecimals,
+    countDecimalsForDigits(spread, MIN_SPREAD_DIGITS),
+  );
   const formatToResolve = (
     value: number,
     distance: number,

@@ -4,8 +4,13 @@ import type { Extent } from "@/domain/statistics/descriptive";
 import { removeRoundingNoise } from "@/domain/statistics/rounding";
 
 import type { FieldResult } from "./fieldResult";
+import { isPointGroupedInteger, removePercentSign } from "./numberTokens";
 import { parseListField } from "./parseListField";
-import { parseCountField, parseNumberField } from "./parseNumberField";
+import {
+  describeAmbiguousNumber,
+  parseCountField,
+  parseNumberField,
+} from "./parseNumberField";
 
 /** Messages keyed by field name. */
 export type FieldErrors = Partial<Record<string, string>>;
@@ -39,6 +44,25 @@ export class DraftReader {
 
   getFailure(): ParseFailure {
     return { status: "invalid", errors: this.errors };
+  }
+
+  /** For a field whose values run into thousands: in a comma locale, "6.210" may be 6210. */
+  rejectAmbiguousPoint(field: string, text: string): void {
+    const token = text.trim();
+    if (
+      this.decimalMark === "," &&
+      isPointGroupedInteger(token) &&
+      token.split(".").length === 2
+    ) {
+      this.addError(
+        field,
+        describeAmbiguousNumber(
+          token,
+          token.replace(".", ","),
+          token.replace(".", ""),
+        ),
+      );
+    }
   }
 
   readOptionalNumber(field: string, text: string): number | null {
@@ -82,7 +106,7 @@ export class DraftReader {
   ): number | null {
     const percent = this.readNumberInRange(
       field,
-      text.replace(/%\s*$/, ""),
+      removePercentSign(text),
       `${noun} in percent`,
       range,
     );

@@ -76,3 +76,7 @@ export function formatToken(token: string, decimalMark: DecimalMark): string {
     .replace(/\.(?!\d)/, "");
   return applyDecimalMark(paddedToken, decimalMark);
 }
+
+export function removePercentSign(text: string): string {
+  return text.replace(/%\s*$/, "");
+}

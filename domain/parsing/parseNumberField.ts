@@ -24,6 +24,14 @@ function normalizeField(text: string): string {
   );
 }
 
+export function describeAmbiguousNumber(
+  token: string,
+  decimalText: string,
+  thousandsText: string,
+): string {
+  return `${quoteToken(token)} can be read two ways. Type ${decimalText} or ${thousandsText}.`;
+}
+
 /** Parses one number written with either decimal mark. */
 export function parseNumberField(
   text: string,
@@ -46,7 +54,7 @@ export function parseNumberField(
   ) {
     return {
       status: "invalid",
-      message: `${quoteToken(token)} can be read two ways. Type ${canonicalText} or ${thousandsText}.`,
+      message: describeAmbiguousNumber(token, canonicalText, thousandsText),
     };
   }
   // Adding 0 converts -0 to 0.

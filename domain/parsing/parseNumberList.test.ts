@@ -94,6 +94,16 @@ test("locates an invalid token that is also a substring of an earlier number", (
   expect(invalidTokens).toEqual([{ token: "-", lineNumber: 3 }]);
 });
 
+test("rewriting as rows does not split decimal commas beside an invalid token", () => {
+  expect(rewriteAsRows("9,98; n/a; 10,03", ".")).toBe("9,98; n/a; 10,03");
+});
+
+test("space-grouped cells on one line are ambiguous", () => {
+  expect(
+    parseNumberList({ text: "1 234,5; 1 240,1", decimalMark: "," }).status,
+  ).toBe("ambiguous");
+});
+
 test("reads -0 as 0", () => {
   expect(parseNumberList({ text: "-0.0", decimalMark: "." }).values).toEqual([
     0,

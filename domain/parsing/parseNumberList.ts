@@ -8,7 +8,6 @@ import {
   type ListCandidate,
 } from "./listCandidates";
 import {
-  hasSeveralLines,
   joinNoBreakGroups,
   joinSpaceGroups,
   normalizeText,
@@ -73,7 +72,7 @@ export function parseNumberList({
   const normalizedText = joinNoBreakGroups(normalizeText(text));
   const candidates = findListCandidates(normalizedText, decimalMark);
   const joinedText = joinSpaceGroups(normalizedText);
-  if (joinedText !== normalizedText && hasSeveralLines(normalizedText)) {
+  if (joinedText !== normalizedText && /[\n\t;]/.test(normalizedText.trim())) {
     candidates.push(...findListCandidates(joinedText, decimalMark));
   }
 

@@ -64,7 +64,7 @@ test.each([
   [
     "an integer CSV with a header",
     "x1,x2\n10,11\n12,13",
-    ",",
+    ".",
     [
       [10, 11],
       [12, 13],
@@ -93,6 +93,25 @@ test.each([
     "Bore; line 2\nx1,x2\n9.8,10.1",
     ".",
     [[9.8, 10.1]],
+  ],
+  [
+    "a decimal comma in the title",
+    "Ø 25 ±0,05 mm\n25,01\n24,99",
+    ",",
+    [[25.01], [24.99]],
+  ],
+  [
+    "a wrapped header cell",
+    '"Durchmesser\n(mm)"\n9,98\n10,01',
+    ",",
+    [[9.98], [10.01]],
+  ],
+  ["spaces before quoted cells", '"9.98", "10.01"', ".", [[9.98, 10.01]]],
+  [
+    "abbreviated summary rows",
+    "No.\tValue\n1\t9.8\n2\t10.1\nAvg\t9.95\nStd. Dev.\t0.2\nCpk\t1.4",
+    ".",
+    [[9.8], [10.1]],
   ],
   [
     "space-aligned columns",
@@ -127,6 +146,12 @@ test.each([
     "1.234\n987",
     ",",
     ["1.234", "1234"],
+  ],
+  [
+    "a two-cell header in a comma locale",
+    "Bore,mm\n9,8\n10,1",
+    ",",
+    ["9.8", "9"],
   ],
   ["decimal commas in a point locale", "9,8\n10,1", ".", ["9.8", "9"]],
   [

@@ -10,7 +10,7 @@ import {
   type PastedTable,
 } from "./table/pastedTable";
 import { countColumns, readTableNumbers } from "./table/readTableNumbers";
-import type { CellTable } from "./table/splitCells";
+import { normalizeQuotedCells, type CellTable } from "./table/splitCells";
 
 export type PastedTableResult =
   /** `heading` and `rows` describe the default selection. */
@@ -56,7 +56,10 @@ export function parsePastedTable({
   decimalMark,
 }: NumberText): PastedTableResult {
   if (text.length > MAX_PASTE_LENGTH) return { status: "tooLong" };
-  const cellTables = findCellTables(normalizeText(text), decimalMark);
+  const cellTables = findCellTables(
+    normalizeQuotedCells(normalizeText(text)),
+    decimalMark,
+  );
   if (cellTables.some(isOversized)) return { status: "tooLong" };
 
   const tables = keepDistinctTables(

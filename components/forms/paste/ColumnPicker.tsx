@@ -53,7 +53,10 @@ export function ColumnPicker({
   const cells = rows.flat();
   const columnCount = selection.columnIndices.length;
   const canRowBeSubgroup =
-    target.hasSubgroups && columnCount > 1 && columnCount <= MAX_SUBGROUP_SIZE;
+    target.hasSubgroups &&
+    rows.length > 1 &&
+    columnCount > 1 &&
+    columnCount <= MAX_SUBGROUP_SIZE;
   const chosenSubgroupSize = isRowSubgroup ? columnCount : 1;
   const shapeError =
     cells.length === 0

@@ -1,7 +1,6 @@
 import { useContext, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { MAX_PASTE_LENGTH } from "@/domain/limits";
 import { hasSeveralLines } from "@/domain/parsing/numberTokens";
 import { TEXT_TOO_LONG_MESSAGE } from "@/domain/parsing/parseListField";
 import { parsePastedTable } from "@/domain/parsing/parsePastedTable";
@@ -108,13 +107,13 @@ export function useTablePaste(target: PasteTarget): TablePaste {
 
   function pasteText(text: string): void {
     Keyboard.dismiss();
-    if (
-      target.insertText &&
-      text.length <= MAX_PASTE_LENGTH &&
-      !hasSeveralLines(text)
-    )
-      return insertUnparsedText(text);
     const result = parsePastedTable({ text, decimalMark });
+    // One line is a plain list, unless it is a spreadsheet row whose number format needs a question.
+    const isPlainList =
+      !hasSeveralLines(text) &&
+      result.status !== "tooLong" &&
+      !(result.status === "ambiguous" && text.includes("\t"));
+    if (isPlainList && target.insertText) return insertUnparsedText(text);
     switch (result.status) {
       case "tooLong":
         return refusePaste(TEXT_TOO_LONG_MESSAGE);

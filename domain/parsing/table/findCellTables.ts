@@ -40,7 +40,9 @@ export function findCellTables(
     .split("\n")
     .map((line) => line.trim())
     .filter((line) => /[^\s,"]/.test(line));
-  const lineTable = separateHeadings(lines.map((line) => [line]));
+  const lineTable = separateHeadings(
+    lines.map((line) => [line.replace(/^"(.*)"$/, "$1")]),
+  );
   const dataText = lines.slice(commaTable.headingRows.length).join("\n");
   const lineData = lineTable.dataRows.flat();
   if (dataText.includes('"') || lineData.length === 0) return [commaTable];
@@ -62,11 +64,11 @@ export function findCellTables(
   const hasMatchingHeader = commaTable.dataRows.every(
     (cells) => cells.length === commaTable.headingRows.at(-1)?.length,
   );
-  // "x1,x2" is a CSV header; "Diameter, mm" may head one column of decimal commas.
-  if (hasMatchingHeader && /,\S/.test(headerLine)) return [commaTable];
-
   const isDeviceFormat =
     decimalMark === "," &&
     commaTokens.every((token) => readDecimalCommaToken(token) !== null);
-  return isDeviceFormat ? spaceTables : [...spaceTables, commaTable];
+  // "x1,x2" suggests CSV; "Diameter, mm" and "±0,05" do not.
+  const hasCsvHeader = hasMatchingHeader && /,[^\s\d]/.test(headerLine);
+  if (hasCsvHeader === isDeviceFormat) return [...spaceTables, commaTable];
+  return isDeviceFormat ? spaceTables : [commaTable];
 }

@@ -1,8 +1,6 @@
 import { listIndices } from "@/domain/arrays";
 
-const SUMMARY_NAME =
-  /^(?:mean|average|range|min|max|stdev|total|usl|lsl)[.:]?$/i;
-const IDENTIFIER_HEADER = /^(?:no|sample|subgroup|serial|lot)\.?$/i;
+import { IDENTIFIER_HEADER, SUMMARY_NAME } from "./sheetLabels";
 
 export interface TableCell {
   text: string;

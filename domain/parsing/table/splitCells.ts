@@ -11,9 +11,20 @@ const STARTS_WITH_LETTER = /^\p{L}/u;
 const FIRST_WORD_WITH_FRACTION = /^\S*[.,]\d/;
 const MISSING_VALUE_MARKER = /^n\/?a$/i;
 
+const QUOTED_CELL = /(^|[\t;,]) *("[^"]*") *(?=$|[\t;,])/gm;
+
 export interface CellTable {
   headingRows: string[][];
   dataRows: string[][];
+}
+
+/** Puts each quoted cell on one line, and removes the spaces around it that would hide its quotes. */
+export function normalizeQuotedCells(text: string): string {
+  return text.replace(
+    QUOTED_CELL,
+    (_, delimiter: string, cell: string) =>
+      delimiter + cell.replaceAll("\n", " "),
+  );
 }
 
 /** Splits `text` into trimmed cells, honouring quotes. Rows without any content are skipped. */

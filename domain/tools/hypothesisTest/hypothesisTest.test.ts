@@ -2,7 +2,7 @@ import { createToolDriver } from "@/test/support/toolDriver";
 
 import { hypothesisTestDefinition } from "./hypothesisTestDefinition";
 
-const { calculateOutputs, parseDraft } = createToolDriver(
+const { buildText, calculateOutputs, parseDraft } = createToolDriver(
   hypothesisTestDefinition,
 );
 
@@ -95,4 +95,14 @@ test.each([
   ["an alpha typed as a fraction", { alphaPercent: "0.05" }, "alphaPercent"],
 ])("rejects %s", (_name, overrides, field) => {
   expect(Object.keys(parseDraft(overrides).errors)).toEqual([field]);
+});
+
+test("calls a result borderline when the test rejects but the interval contains 0", () => {
+  expect(
+    buildText({
+      kind: "twoProportionZ",
+      firstSample: { eventCount: 3, trialCount: 100 },
+      secondSample: { eventCount: 10, trialCount: 100 },
+    }),
+  ).toContain("This is borderline");
 });

@@ -35,13 +35,28 @@ function buildTitle(
   return `No proof that ${buildClaim({ twoSided: "different from", less: "lower than", greater: "higher than" }[inputs.alternative])}`;
 }
 
-export function describeInterval(
+function describeInterval(
   { interval: { lower, upper } }: HypothesisTestOutputs,
   { formatEstimate }: EstimateFormatter,
 ): string {
   const ends = [lower, upper].filter((end) => end !== null).map(formatEstimate);
   if (ends.length === 2) return `between ${ends[0]} and ${ends[1]}`;
   return `${lower === null ? "at most" : "at least"} ${ends[0]}`;
+}
+
+/** The pooled two-proportion test and its interval can disagree near the threshold. */
+function describeEvidence(
+  { nullValue = 0 }: HypothesisTestInputs,
+  { interval, isNullRejected }: HypothesisTestOutputs,
+): string {
+  const isNullExcluded =
+    nullValue <= (interval.lower ?? -Infinity) ||
+    nullValue >= (interval.upper ?? Infinity);
+  if (isNullExcluded !== isNullRejected)
+    return "This is borderline: the test and its interval fall on opposite sides.";
+  return isNullRejected
+    ? "Chance alone is an unlikely explanation."
+    : "That is not enough evidence.";
 }
 
 function buildBadge({
@@ -85,9 +100,6 @@ export function buildTestConclusion(
   estimates: EstimateFormatter,
   formatter: NumberFormatter,
 ): Conclusion {
-  const judgement = outputs.isNullRejected
-    ? "Chance alone is an unlikely explanation."
-    : "That is not enough evidence.";
   return {
     verdict: {
       appearance: outputs.hasLowExpectedCount ? "provisional" : "figure",
@@ -96,7 +108,7 @@ export function buildTestConclusion(
       sentence: [
         `${capitalize(TEST_DESCRIPTIONS[inputs.kind].subject)} is `,
         emphasizeText(estimates.formatEstimate(outputs.estimate)),
-        `. ${judgement} The true figure is ${describeInterval(outputs, estimates)} (${formatDraftPercent(1 - inputs.alpha, formatter.decimalMark)}% confidence).`,
+        `. ${describeEvidence(inputs, outputs)} The true figure is ${describeInterval(outputs, estimates)} (${formatDraftPercent(1 - inputs.alpha, formatter.decimalMark)}% confidence).`,
       ],
     },
     nextStep: buildNextStep(outputs),

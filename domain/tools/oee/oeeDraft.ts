@@ -58,6 +58,8 @@ export function parseOeeDraft(
   decimalMark: DecimalMark,
 ): ParseResult<OeeInputs> {
   const reader = new DraftReader(decimalMark);
+  reader.rejectAmbiguousPoint("plannedMinutes", draft.plannedMinutes);
+  reader.rejectAmbiguousPoint("downtimeMinutes", draft.downtimeMinutes);
   const times = readTimes(reader, draft);
   const counts = readCounts(reader, draft);
   const idealCycleTime = reader.readPositiveNumber(
@@ -65,7 +67,12 @@ export function parseOeeDraft(
     draft.idealCycleTime,
     "the ideal cycle time",
   );
-  if (times === null || counts === null || idealCycleTime === null)
+  if (
+    times === null ||
+    counts === null ||
+    idealCycleTime === null ||
+    reader.hasErrors()
+  )
     return reader.getFailure();
   return {
     status: "ok",

@@ -16,6 +16,8 @@ import { calculateSum } from "@/domain/statistics/descriptive";
 import type { ParetoInputs, ParetoOutputs } from "./paretoSchemas";
 
 const MAX_NAMED_CATEGORY_COUNT = 3;
+/** When more than this share of the categories is needed to reach 80%, they are not a vital few. */
+const MAX_VITAL_SHARE = 0.6;
 
 function buildConclusion(
   { bars, totalCount }: ParetoOutputs,
@@ -32,7 +34,8 @@ function buildConclusion(
   if (leadingBars.length > names.length)
     names.push(`${leadingBars.length - names.length} more`);
   const isFlat =
-    leadingBars.length > 1 && leadingBars.length > 0.6 * bars.length;
+    2 * bars[0].count < totalCount &&
+    leadingBars.length > MAX_VITAL_SHARE * bars.length;
   return {
     verdict: {
       appearance: "figure",

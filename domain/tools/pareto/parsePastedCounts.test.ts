@@ -8,6 +8,8 @@ test.each([
     "March\n\nDefect\tCount\nDent\t12\nBad weld\t7\nTotal\t19",
   ],
   ["a CSV", "Defect,Count\r\nDent,12\r\nBad weld,7\r\n"],
+  ["a German total", "Dent;12\nBad weld;7\nSumme;19"],
+  ["a total with a longer name", "Dent;12\nBad weld;7\nTotal defects;19"],
   ["semicolons", "Dent;12\nBad weld;7"],
   ["spaces", "Dent 12\nBad weld: 7"],
   ["counts before categories", "12\tDent\n7\tBad weld"],
@@ -26,9 +28,21 @@ test.each([
     "Line 1,200\nLine 2,150",
     "where the count starts",
   ],
+  [
+    "an ambiguous line with a trailing space",
+    "Dent 1,200 \nBurr 1,300 ",
+    "where the count starts",
+  ],
+  ["several counts on one line", "Scratch 55, Dent 30", "a line of its own"],
   ["101 rows", "Dent\t1\n".repeat(101), "the limit is 100"],
 ])("refuses %s", (_name, text, expectedMessage) => {
   expect(parsePastedCounts(text).message).toContain(expectedMessage);
+});
+
+test("keeps a category whose name starts with Total", () => {
+  expect(parsePastedCounts("Dent;12\nTotal runout;7").value.rows).toHaveLength(
+    2,
+  );
 });
 
 test("never throws on arbitrary text", () => {

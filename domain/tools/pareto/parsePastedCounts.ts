@@ -12,9 +12,13 @@ import {
 
 import { MAX_PARETO_ROW_COUNT } from "./paretoSchemas";
 
-const TOTAL_NAME = /^(?:grand )?total[.:]?$/i;
+const TOTAL_WORD =
+  /^(?:(?:grand |sub)?totals?|sum|summe|somme|gesamt\w*)\b[.:]?/i;
+const MAX_LINE_LENGTH = 1000;
+/** "Dent 12, Burr 7" holds two counts. */
+const SEVERAL_COUNTS = / \d+[,;] +\D+ \d+/;
 /** "Line 1,200" is the category "Line" with 1,200, or "Line 1" with 200. */
-const AMBIGUOUS_LINE = /^[^,\n]* \d{1,3}(?:[, ]\d{3})+$/m;
+const AMBIGUOUS_LINE = /^[^,\n]* \d{1,3}(?:[, ]\d{3})+ *$/m;
 
 export interface PastedCounts {
   rows: string[][];
@@ -27,6 +31,27 @@ function splitOnLastSpace(line: string): string[] {
   return index > 0 && isNumericCell(lastWord)
     ? [line.slice(0, index).trim().replace(/:$/, ""), lastWord]
     : [line];
+}
+
+function sumColumn(rows: string[][], columnIndex: number): number {
+  return calculateSum(
+    rows.map((cells) => Number(cells[columnIndex]?.replace(/\D/g, ""))),
+  );
+}
+
+/** A longer name, such as "Total runout", may be a category; it counts only when its row sums the others. */
+function isTotalRow(row: string[], rows: string[][]): boolean {
+  const name = row.find((cell) => TOTAL_WORD.test(cell));
+  if (name === undefined) return false;
+  if (name.replace(TOTAL_WORD, "") === "") return true;
+  return (
+    row === rows.at(-1) &&
+    row.some(
+      (cell, index) =>
+        isNumericCell(cell) &&
+        sumColumn(rows, index) === 2 * sumColumn([row], index),
+    )
+  );
 }
 
 /** Returns the indices of the category and count columns, or null unless there is exactly one of each. */
@@ -56,6 +81,18 @@ export function parsePastedCounts(
   if (pastedText.length > MAX_PASTE_LENGTH)
     return { status: "invalid", message: TEXT_TOO_LONG_MESSAGE };
   const text = normalizeText(pastedText);
+  if (
+    text
+      .split("\n")
+      .some(
+        (line) => line.length > MAX_LINE_LENGTH || SEVERAL_COUNTS.test(line),
+      )
+  ) {
+    return {
+      status: "invalid",
+      message: "Put each category and its count on a line of its own.",
+    };
+  }
   const unambiguousText = text
     .split("\n")
     .filter((line) => !AMBIGUOUS_LINE.test(line))
@@ -75,9 +112,8 @@ export function parsePastedCounts(
       ? splitCells(text, "\t").map(([line]) => splitOnLastSpace(line))
       : splitCells(text, delimiter);
   const { headingRows, dataRows } = separateHeadings(cells);
-  const isTotalRow = (row: string[]): boolean =>
-    row.some((cell) => TOTAL_NAME.test(cell));
-  const rows = dataRows.filter((row) => !isTotalRow(row));
+  const totalRows = dataRows.filter((row) => isTotalRow(row, dataRows));
+  const rows = dataRows.filter((row) => !totalRows.includes(row));
   if (rows.length > MAX_PARETO_ROW_COUNT) {
     return {
       status: "invalid",
@@ -94,7 +130,7 @@ export function parsePastedCounts(
     status: "ok",
     value: {
       rows: rows.map((row) => columns.map((index) => row[index] ?? "")),
-      omittedRows: [...headingRows, ...dataRows.filter(isTotalRow)],
+      omittedRows: [...headingRows, ...totalRows],
     },
   };
 }

@@ -9,6 +9,13 @@ import { buildCapabilityReport } from "@/domain/tools/capability/report/buildCap
 /** A smaller difference between the two sigmas is called close. */
 const MIN_NOTABLE_GAP_PERCENT = 10;
 
+const GAP_CAUSES = {
+  unstable:
+    "That is the cost of drift or stray values. Remove them, and Ppk moves towards Cpk.",
+  stable: "The checks found no cause, so a gap like this may be chance.",
+  notAssessed: "There are too few values to tell drift from chance.",
+};
+
 function explainGap(
   { sigmaOverall, sigmaWithin, stability }: CapabilityOutputs,
   formatter: NumberFormatter,
@@ -21,11 +28,7 @@ function explainGap(
   if (gapPercent < 0) {
     return `The overall spread is ${gapText} narrower than the short-term one. That is chance, or parts from different cavities or spindles alternate in the list.`;
   }
-  const cause =
-    stability.status === "unstable"
-      ? "That is the cost of drift or stray values. Remove them, and Ppk moves towards Cpk."
-      : "The checks found no cause, so a gap like this may be chance.";
-  return `The overall spread is ${gapText} wider than the short-term one. ${cause}`;
+  return `The overall spread is ${gapText} wider than the short-term one. ${GAP_CAUSES[stability.status]}`;
 }
 
 function buildGapNote(

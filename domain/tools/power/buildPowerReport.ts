@@ -68,7 +68,8 @@ function buildCurveSection(
       kind: "curve",
       points: sizes.map((size) => [
         size,
-        100 * calculatePowerAtSize(inputs, size),
+        100 *
+          (size === sampleSize ? power : calculatePowerAtSize(inputs, size)),
       ]),
       xTitle: "Parts in each group",
       xAxis: { isInteger: true },
@@ -119,7 +120,9 @@ export function buildPowerReport(
     [inputs.meanDifference],
     inputs.unit,
   );
-  const quotedPercent = Math.min(MAX_QUOTED_PERCENT, 100 * power);
+  // Rounded down, so that a power below a threshold is never quoted as reaching it.
+  const quotedPercent =
+    power > 0.995 ? MAX_QUOTED_PERCENT : Math.floor(100 * power);
   const powerText = formatter.formatShare(quotedPercent);
   const sizeText = formatter.formatCount(sampleSize);
   const isAdequate = power >= CONVENTIONAL_POWER;

@@ -43,6 +43,14 @@ function approximateSampleSize(
   return Math.ceil(2 * ((z * standardDeviation) / meanDifference) ** 2);
 }
 
+/** True when a group size up to MAX_GROUP_SIZE reaches `power`. The costly exact check runs only near that limit. */
+export function isPowerReachable(design: PowerDesign, power: number): boolean {
+  return (
+    approximateSampleSize(design, power) < 0.99 * MAX_GROUP_SIZE ||
+    calculatePowerAtSize(design, MAX_GROUP_SIZE) >= power
+  );
+}
+
 /** Returns the smallest group size that reaches `power`, or null above MAX_GROUP_SIZE. */
 export function findSampleSize(
   design: PowerDesign,

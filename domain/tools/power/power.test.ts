@@ -5,7 +5,8 @@ import { createToolDriver } from "@/test/support/toolDriver";
 import { calculatePowerAtSize, findSampleSize } from "./calculatePower";
 import { powerDefinition } from "./powerDefinition";
 
-const { calculateOutputs, parseDraft } = createToolDriver(powerDefinition);
+const { buildText, calculateOutputs, parseDraft } =
+  createToolDriver(powerDefinition);
 
 test("finds the smallest sample size that reaches the power", () => {
   const createRange = (min, max) => fc.double({ min, max, noNaN: true });
@@ -40,4 +41,10 @@ test("rejects a difference that needs more than a million parts", () => {
   expect(
     parseDraft({ meanDifference: "0.001" }).errors.meanDifference,
   ).toContain("more than a million");
+});
+
+test("does not quote a power of 79.8% as 80%", () => {
+  expect(buildText({ kind: "solvePower", sampleSize: 41 })).toContain(
+    "find it 79% of the time",
+  );
 });

@@ -33,3 +33,19 @@ test("rejects a yield above 100%", () => {
     parseDraft({ kind: "yieldPercent", yieldPercent: "100.1" }).errors,
   ).toEqual({ yieldPercent: "The yield must be between 0 and 100." });
 });
+
+test("offers both interpretations of the DPMO 6.210 in a comma locale", () => {
+  const { errors } = sigmaLevelDefinition.parseDraft(
+    { ...sigmaLevelDefinition.emptyDraft, dpmo: "6.210" },
+    ",",
+  );
+
+  expect(errors.dpmo).toContain("Type 6,210 or 6210");
+});
+
+test("accepts a yield with a percent sign", () => {
+  expect(
+    parseDraft({ kind: "yieldPercent", yieldPercent: "99.5%" }).inputs
+      .knownValue,
+  ).toBe(99.5);
+});

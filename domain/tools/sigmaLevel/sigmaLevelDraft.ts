@@ -1,6 +1,7 @@
 import type { DecimalMark } from "@/domain/formatting/decimalMark";
 import { formatDraftNumber } from "@/domain/formatting/draftText";
 import { DraftReader, type ParseResult } from "@/domain/parsing/draftReader";
+import { removePercentSign } from "@/domain/parsing/numberTokens";
 import type { InputDescription } from "@/domain/report/formatShareText";
 
 import type {
@@ -90,12 +91,10 @@ function readKnownValue(
   kind: KnownValueKind,
 ): SigmaLevelInputs | null {
   const field = KNOWN_VALUE_FIELDS[kind];
-  const knownValue = reader.readNumberInRange(
-    kind,
-    draft[kind],
-    field.noun,
-    field,
-  );
+  const text =
+    kind === "yieldPercent" ? removePercentSign(draft[kind]) : draft[kind];
+  if (kind === "dpmo") reader.rejectAmbiguousPoint(kind, text);
+  const knownValue = reader.readNumberInRange(kind, text, field.noun, field);
   return knownValue === null
     ? null
     : { kind, knownValue, hasSigmaShift: draft.hasSigmaShift };
@@ -110,7 +109,9 @@ export function parseSigmaLevelDraft(
     draft.kind === "counts"
       ? readCounts(reader, draft)
       : readKnownValue(reader, draft, draft.kind);
-  return inputs === null ? reader.getFailure() : { status: "ok", inputs };
+  return inputs === null || reader.hasErrors()
+    ? reader.getFailure()
+    : { status: "ok", inputs };
 }
 
 export function formatSigmaLevelDraft(

@@ -1,7 +1,7 @@
 import type { RichText } from "@/domain/report/richText";
 
-import { classifyIndex, roundIndex } from "../bands";
-import type { BoxCox } from "../capabilitySchemas";
+import { classifyIndex, meetsRequirement, roundIndex } from "../bands";
+import type { LimitSide } from "../capabilitySchemas";
 import { MIN_CONFIRMING_VALUE_COUNT } from "../verdict";
 import {
   describeForecast,
@@ -79,12 +79,15 @@ function formatSpreadReduction({ inputs }: Study, index: number): string {
 }
 
 function adviseOnZeroLimit(study: Study, { upperLimit }: Tolerance): Advice {
-  const { indexLabel, outputs, formatter } = study;
-  const upperIndex = (upperLimit - outputs.mean) / (3 * study.sigma);
+  const { indexLabel, inputs, outputs, formatter } = study;
+  const upperIndex = Math.min(
+    (upperLimit - outputs.mean) / (3 * study.sigma),
+    outputs.boxCox?.[inputs.primaryIndexName] ?? Infinity,
+  );
   return {
     title: `The lower limit of 0 holds ${indexLabel} down`,
     sentence: joinSentences(
-      `${indexLabel} misses the ${study.requiredIndexText} you need only on the side of 0. Against the upper limit alone it is ${formatter.formatStatistic(upperIndex)}.`,
+      `${indexLabel} misses the ${study.requiredIndexText} you need on the side of 0. Against the upper limit alone it is ${formatter.formatStatistic(upperIndex)}, which ${meetsRequirement(upperIndex, inputs.requiredIndex) ? "passes" : "also misses it"}.`,
       describeMeanOutsideLimit(study),
       describeOutOfSpecCount(study),
     ),
@@ -98,8 +101,6 @@ function adviseOnZeroLimit(study: Study, { upperLimit }: Tolerance): Advice {
 
 function adviseRecenter(study: Study, tolerance: Tolerance): Advice {
   const { indexLabel, outputs, formatter, nearestLimit } = study;
-  if (tolerance.lowerLimit === 0 && nearestLimit === "lower")
-    return adviseOnZeroLimit(study, tolerance);
   const words = SIDE_WORDS[nearestLimit];
   const offset = formatDistance(study, outputs.mean - tolerance.middle);
   return {
@@ -145,6 +146,7 @@ function adviseReduceSpread(
   { middle, centeredIndex }: Tolerance,
 ): Advice {
   const { inputs, outputs, sigma } = study;
+  const { formatSigma } = study.measurement;
   const requiredSigma = (sigma * centeredIndex) / inputs.requiredIndex;
   const isOffCenter =
     roundIndex(centeredIndex) > roundIndex(outputs.verdict.assessedIndex);
@@ -164,26 +166,31 @@ function adviseReduceSpread(
     nextStep: {
       kind: "reduce",
       title: `Cut the spread by ${formatSpreadReduction(study, centeredIndex)}`,
-      body: `Bring the spread (sigma) from ${formatDistance(study, sigma)} down to ${formatDistance(study, requiredSigma)}.${centering}`,
+      body: `Bring the spread (sigma) from ${formatSigma(sigma)} down to ${formatSigma(requiredSigma)}.${centering}`,
     },
   };
 }
 
 function describeSkewedTitle(
   { outputs }: Study,
-  { lambda, nearestLimit }: BoxCox,
+  lambda: number,
+  side: LimitSide,
 ): string {
   if (!outputs.verdict.isAdjusted)
-    return `Too many readings run ${SIDE_WORDS[nearestLimit].level}`;
+    return `Too many readings run ${SIDE_WORDS[side].level}`;
   const longTail = lambda < 1 ? "upper" : "lower";
-  return longTail === nearestLimit
+  return longTail === side
     ? `A long ${longTail} tail makes this look better than it is`
     : "Lopsided readings make this look better than it is";
 }
 
-function adviseReduceTail(study: Study, boxCox: BoxCox): Advice {
+function adviseReduceTail(
+  study: Study,
+  lambda: number,
+  side: LimitSide,
+): Advice {
   return {
-    title: describeSkewedTitle(study, boxCox),
+    title: describeSkewedTitle(study, lambda, side),
     sentence: joinSentences(
       describeRequirement(study),
       describeConsequences(study),
@@ -191,10 +198,10 @@ function adviseReduceTail(study: Study, boxCox: BoxCox): Advice {
     nextStep: {
       kind: "reduce",
       title:
-        boxCox.nearestLimit === "upper"
+        side === "upper"
           ? "Reduce the high readings"
           : "Raise the low readings",
-      body: `Look for what the ${SIDE_WORDS[boxCox.nearestLimit].extreme} parts have in common.`,
+      body: `Look for what the ${SIDE_WORDS[side].extreme} parts have in common.`,
     },
   };
 }
@@ -202,10 +209,20 @@ function adviseReduceTail(study: Study, boxCox: BoxCox): Advice {
 /** Words the "recenter", "shiftMean" and "reduceVariation" actions. */
 export function adviseOnMissedRequirement(study: Study): Advice {
   const { boxCox, verdict } = study.outputs;
-  if (boxCox !== null) return adviseReduceTail(study, boxCox);
   const tolerance = getTolerance(study);
+  const canRecenter = verdict.recommendedAction === "recenter";
+  // The side that sets the assessed index.
+  const side =
+    boxCox && verdict.isAdjusted ? boxCox.nearestLimit : study.nearestLimit;
+  if (
+    tolerance?.lowerLimit === 0 &&
+    side === "lower" &&
+    (canRecenter || boxCox !== null)
+  )
+    return adviseOnZeroLimit(study, tolerance);
+  if (boxCox !== null) return adviseReduceTail(study, boxCox.lambda, side);
   if (tolerance === null) return adviseShiftMean(study);
-  return verdict.recommendedAction === "recenter"
+  return canRecenter
     ? adviseRecenter(study, tolerance)
     : adviseReduceSpread(study, tolerance);
 }
