@@ -30,7 +30,7 @@ test("formatCount groups with a no-break space in a comma locale", () => {
 
 test("formatValue keeps the decimals of the data", () => {
   expect(
-    createMeasurementFormatter(formatter, [2.0018, 2.0027], "").formatValue(
+    createMeasurementFormatter(formatter, [2.0018, 2.5027], "").formatValue(
       2.001856,
     ),
   ).toBe("2.0019");

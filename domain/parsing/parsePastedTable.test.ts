@@ -114,6 +114,25 @@ test.each([
     [[9.8], [10.1]],
   ],
   [
+    "metadata above the header",
+    "Lot:\t4471\nUSL\t10.5\nNo\tx1\tx2\n1\t9.8\t10.1",
+    ".",
+    [[9.8, 10.1]],
+  ],
+  [
+    "a comment above a CSV",
+    "# Exported: 2027-01-04\nx1,x2\n9.8,10.1",
+    ".",
+    [[9.8, 10.1]],
+  ],
+  [
+    "a semicolon in a CSV's text cell",
+    "Note,Bore\nnew tool; warm,9.8\nok,10.1",
+    ".",
+    [[9.8], [10.1]],
+  ],
+  ["serial dates", "Date\tBore\n46391\t9.8\n46392\t10.1", ".", [[9.8], [10.1]]],
+  [
     "space-aligned columns",
     "No  Bore\n1    9.8\n2   10.1",
     ".",

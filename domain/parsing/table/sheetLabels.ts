@@ -13,6 +13,6 @@ export const SUMMARY_NAME = createLabelPattern(
 );
 
 export const IDENTIFIER_HEADER = createLabelPattern(
-  "no|nr|n°|#",
+  "no|nr|n°|#|date|datum",
   "(?:sample|subgroup|serial|lot|batch|part)(?: no| number| #)?",
 );

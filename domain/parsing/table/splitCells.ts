@@ -7,7 +7,7 @@ import {
   readThousandsCommaToken,
 } from "../numberTokens";
 
-const STARTS_WITH_LETTER = /^\p{L}/u;
+const STARTS_WITH_LETTER = /^(?:# )?\p{L}/u;
 const FIRST_WORD_WITH_FRACTION = /^\S*[.,]\d/;
 const MISSING_VALUE_MARKER = /^n\/?a$/i;
 
@@ -59,8 +59,27 @@ function isHeadingRow(cells: string[]): boolean {
   );
 }
 
+/** Returns the index of a header row that only labelled rows such as "Lot: 4471" precede, else 0. */
+function findHeaderBelowMetadata(rows: string[][]): number {
+  const countFilledCells = (cells: string[]): number =>
+    cells.filter((cell) => cell !== "").length;
+  const columnCount = rows.reduce(
+    (count, cells) => Math.max(count, countFilledCells(cells)),
+    0,
+  );
+  const index = rows.findIndex(
+    (cells) =>
+      !STARTS_WITH_LETTER.test(cells[0]) ||
+      (countFilledCells(cells) === columnCount && !cells[0].endsWith(":")),
+  );
+  return index > 0 && isHeadingRow(rows[index]) ? index : 0;
+}
+
 export function separateHeadings(rows: string[][]): CellTable {
-  const firstDataIndex = rows.findIndex((cells) => !isHeadingRow(cells));
+  const headerIndex = findHeaderBelowMetadata(rows);
+  const firstDataIndex = rows.findIndex(
+    (cells, index) => index >= headerIndex && !isHeadingRow(cells),
+  );
   const headingCount = firstDataIndex === -1 ? rows.length : firstDataIndex;
   return {
     headingRows: rows.slice(0, headingCount),
@@ -68,7 +87,7 @@ export function separateHeadings(rows: string[][]): CellTable {
   };
 }
 
-/** Returns the first of `delimiters` that splits a data line of `text`, or null. */
+/** Returns the first of `delimiters` that splits off a number in a data line of `text`, or null. */
 export function findDelimiter(
   text: string,
   delimiters: string[],
@@ -78,7 +97,7 @@ export function findDelimiter(
       (delimiter) =>
         text.includes(delimiter) &&
         separateHeadings(splitCells(text, delimiter)).dataRows.some(
-          (cells) => cells.length > 1,
+          (cells) => cells.length > 1 && cells.some(isNumericCell),
         ),
     ) ?? null
   );

@@ -9,6 +9,7 @@ import {
   separateHeadings,
   splitCells,
 } from "@/domain/parsing/table/splitCells";
+import { calculateSum } from "@/domain/statistics/descriptive";
 
 import { MAX_PARETO_ROW_COUNT } from "./paretoSchemas";
 
