@@ -26,6 +26,9 @@ import { TabBar } from "./TabBar";
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// A full-screen back swipe would compete with dragging on a control chart.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
@@ -54,7 +57,7 @@ export function RootNavigator(): ReactElement {
         colors: { ...DefaultTheme.colors, background: colors.page },
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
         <Stack.Screen name="Result" component={LatestResultScreen} />

@@ -5,7 +5,7 @@ import House from "lucide-react-native/icons/house";
 import Settings from "lucide-react-native/icons/settings";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { flexStyles } from "@/components/ui/Flex";
@@ -19,6 +19,9 @@ import {
 } from "@/config/theme/metrics";
 import { createThemedStyles } from "@/hooks/useColors";
 import { usePagePadding } from "@/hooks/useLayout";
+
+// VoiceOver has no trait for "tab".
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TAB_ICONS: Record<string, LucideIcon> = {
   Home: House,
@@ -51,7 +54,7 @@ export function TabBar({
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import useLatestCallback from "use-latest-callback";
@@ -27,6 +28,7 @@ export function ProScreen({
   const { switchToTool } = useToolNavigation();
   const hasPro = useAppStore("entitlement", (state) => state.hasPro);
   const showToast = useAppStore("toast", (state) => state.showToast);
+  const isFocused = useIsFocused();
   const scrollView = useRef<ScrollView>(null);
   const offer = offerState.status === "ready" ? offerState.offer : null;
 
@@ -37,8 +39,8 @@ export function ProScreen({
   });
 
   useEffect(() => {
-    if (hasPro) leaveScreen();
-  }, [hasPro, leaveScreen]);
+    if (hasPro && isFocused) leaveScreen();
+  }, [hasPro, isFocused, leaveScreen]);
 
   useEffect(() => {
     if (outcome !== null) scrollView.current?.scrollTo({ y: 0 });

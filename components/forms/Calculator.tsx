@@ -1,6 +1,6 @@
 import Zap from "lucide-react-native/icons/zap";
 import { useState, type ComponentType, type ReactElement } from "react";
-import { Keyboard, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/ui/Button";
@@ -64,11 +64,17 @@ export function Calculator<Draft, Inputs, Outputs>({
   function submitDraft(): void {
     Keyboard.dismiss();
     const result = definition.parseDraft(fields, formatter.decimalMark);
-    setFailureCount(result.status === "ok" ? 0 : failureCount + 1);
-    if (result.status === "ok")
+    if (result.status === "ok") {
+      setFailureCount(0);
       onCalculate(
         runCalculation(definition, label.trim(), result.inputs, formatter),
       );
+    } else {
+      setFailureCount(failureCount + 1);
+      AccessibilityInfo.announceForAccessibility(
+        Object.values(result.errors).join(" "),
+      );
+    }
   }
 
   function fillSampleData(): void {
@@ -97,6 +103,7 @@ export function Calculator<Draft, Inputs, Outputs>({
             {hasWriteFailed && (
               <Notice
                 tone="warning"
+                isAnnounced
                 title="This form is not being saved"
                 message="Free up some space before you close the app."
               />

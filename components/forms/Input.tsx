@@ -12,7 +12,8 @@ import { FormContext } from "./formContext";
 const NUMBER_PROPS: TextInputProps = {
   autoCorrect: false,
   autoComplete: "off",
-  selectTextOnFocus: true,
+  // Android selects on the first layout after focus, which can come mid-entry and overwrite digits.
+  selectTextOnFocus: Platform.OS === "ios",
   // On iOS a return key type adds a second toolbar above a number pad.
   returnKeyType: Platform.select({ android: "next" }),
 };
@@ -83,6 +84,7 @@ export function Input({
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textMuted}
+      disableFullscreenUI
       submitBehavior="submit"
       onSubmitEditing={kind === "list" ? undefined : () => onNext()}
       {...KEYBOARD_PROPS[kind]}

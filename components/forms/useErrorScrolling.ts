@@ -1,6 +1,9 @@
 import { useEffect, useRef, useState, type RefObject } from "react";
 import type { View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 /** Leaves the field above its error message in view. */
 const SCROLL_MARGIN = 180;
@@ -26,13 +29,16 @@ export function useErrorScrolling(failureCount: number): ErrorScrolling {
   useEffect(() => {
     const content = contentRef.current;
     if (failureCount === 0 || content === null || errorViews.size === 0) return;
-    void Promise.all(
-      [...errorViews].map((view) => measureTop(view, content)),
-    ).then((tops) =>
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(0, Math.min(...tops) - SCROLL_MARGIN),
-      }),
-    );
+    // The scroll view restores its own offset while the keyboard closes.
+    void KeyboardController.dismiss()
+      .then(() =>
+        Promise.all([...errorViews].map((view) => measureTop(view, content))),
+      )
+      .then((tops) =>
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, Math.min(...tops) - SCROLL_MARGIN),
+        }),
+      );
   }, [failureCount, errorViews]);
 
   function registerErrorView(view: View): () => void {

@@ -15,7 +15,8 @@ import {
   filterSummaries,
   type HistoryFilter,
 } from "@/domain/history/filterSummaries";
-import { useAppStore, useServices } from "@/hooks/useAppContext";
+import { useAppStore } from "@/hooks/useAppContext";
+import { useForegroundTime } from "@/hooks/useForegroundTime";
 import { useHistoryActions } from "@/hooks/useHistoryActions";
 import { usePagePadding } from "@/hooks/useLayout";
 
@@ -64,7 +65,7 @@ export function HistoryList({
   emptyState,
   onOpen,
 }: HistoryListProps): ReactElement {
-  const { getCurrentTime } = useServices();
+  const now = useForegroundTime();
   const { deleteCalculation } = useHistoryActions();
   const isReady = useAppStore("history", (state) => state.status === "ready");
   const paddingHorizontal = usePagePadding(MAX_READING_WIDTH);
@@ -92,7 +93,7 @@ export function HistoryList({
       <>
         {isFirstOfDay && (
           <AppText variant="overline" role="heading" style={styles.day}>
-            {formatDay(item.updatedAt, getCurrentTime())}
+            {formatDay(item.updatedAt, now)}
           </AppText>
         )}
         <HistoryRow

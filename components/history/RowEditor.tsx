@@ -1,7 +1,8 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import type { TextInput } from "react-native";
 
 import { Field } from "@/components/forms/Field";
 import { DialogPanel } from "@/components/ui/Dialog";
@@ -14,6 +15,8 @@ import { TOOL_ICONS } from "@/config/toolIcons";
 import type { CalculationSummary } from "@/domain/history/calculation";
 import { MAX_TITLE_LENGTH } from "@/domain/limits";
 import { useHistoryActions } from "@/hooks/useHistoryActions";
+
+const FOCUS_DELAY_MS = 100;
 
 interface RowEditorProps {
   summary: CalculationSummary;
@@ -30,9 +33,18 @@ export function RowEditor({
   const { renameCalculation, toggleFavorite, deleteCalculation } =
     useHistoryActions();
   const [isRenaming, setIsRenaming] = useState(startsWithRename);
+  const [isShown, setIsShown] = useState(false);
+  const titleInput = useRef<TextInput>(null);
   const [title, setTitle] = useState(summary.title);
   const { name } = TOOL_CATALOG[summary.toolId];
   const trimmedTitle = title.trim();
+
+  // With autoFocus, Android requests the keyboard before the modal's window can have it.
+  useEffect(() => {
+    if (!isShown || !isRenaming) return;
+    const timer = setTimeout(() => titleInput.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, isRenaming]);
 
   function applyAction(action: (summary: CalculationSummary) => void): void {
     action(summary);
@@ -45,7 +57,11 @@ export function RowEditor({
   }
 
   return (
-    <Overlay position={isRenaming ? "center" : "flex-end"} onClose={onClose}>
+    <Overlay
+      onShow={() => setIsShown(true)}
+      position={isRenaming ? "center" : "flex-end"}
+      onClose={onClose}
+    >
       {isRenaming ? (
         <DialogPanel
           title="Rename"
@@ -57,8 +73,7 @@ export function RowEditor({
           <Field
             kind="text"
             label="Title"
-            autoFocus
-            selectTextOnFocus
+            ref={titleInput}
             returnKeyType="done"
             maxLength={MAX_TITLE_LENGTH}
             value={title}

@@ -1,5 +1,10 @@
 import type { ComponentType, ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
@@ -37,37 +42,39 @@ export function OnboardingPane({
     isLandscape && styles.half,
   ];
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      style={{ width, backgroundColor: colors.card }}
-      contentContainerStyle={[styles.grow, isLandscape && styles.landscape]}
-    >
-      <BrandPanel
-        style={[
-          flexStyles.center,
-          styles.grow,
-          halfStyle,
-          { paddingTop: top + padding },
-        ]}
+    <View aria-hidden={!isCurrent} style={styles.pane}>
+      <ScrollView
+        style={{ width, backgroundColor: colors.card }}
+        contentContainerStyle={[styles.grow, isLandscape && styles.landscape]}
       >
-        <Card style={styles.card}>
-          <Illustration />
-        </Card>
-      </BrandPanel>
-      <Column
-        gap="sm"
-        style={[halfStyle, styles.text, !isCompact && styles.roomyText]}
-      >
-        <AppText variant={isCompact ? "verdict" : "metric"} role="heading">
-          {title}
-        </AppText>
-        <AppText>{body}</AppText>
-      </Column>
-    </ScrollView>
+        <BrandPanel
+          style={[
+            flexStyles.center,
+            styles.grow,
+            halfStyle,
+            { paddingTop: top + padding },
+          ]}
+        >
+          <Card style={styles.card}>
+            <Illustration />
+          </Card>
+        </BrandPanel>
+        <Column
+          gap="sm"
+          style={[halfStyle, styles.text, !isCompact && styles.roomyText]}
+        >
+          <AppText variant={isCompact ? "verdict" : "metric"} role="heading">
+            {title}
+          </AppText>
+          <AppText>{body}</AppText>
+        </Column>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  pane: { height: "100%" },
   grow: { flexGrow: 1 },
   landscape: { flexDirection: "row" },
   half: { width: "50%" },

@@ -47,5 +47,5 @@ export function BillingNotice({
 }: {
   outcome: BillingOutcome | null;
 }): ReactElement | null {
-  return outcome && <Notice {...BILLING_NOTICES[outcome]} />;
+  return outcome && <Notice isAnnounced {...BILLING_NOTICES[outcome]} />;
 }

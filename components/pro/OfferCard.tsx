@@ -3,13 +3,12 @@ import type { ReactElement } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { LoadingState } from "@/components/ui/LoadingState";
-import { Notice } from "@/components/ui/Notice";
 import { SPACING } from "@/config/theme/metrics";
 import { formatQuantity } from "@/domain/formatting/phrases";
 import { createThemedStyles } from "@/hooks/useColors";
 import type { OfferState } from "@/hooks/useOffer";
 
-import { BILLING_NOTICES } from "./BillingNotice";
+import { BillingNotice } from "./BillingNotice";
 
 export function OfferCard({
   offerState,
@@ -20,7 +19,7 @@ export function OfferCard({
   if (offerState.status === "loading")
     return <LoadingState message="Asking the store for your price…" />;
   if (offerState.status === "unavailable")
-    return <Notice {...BILLING_NOTICES.unavailable} />;
+    return <BillingNotice outcome="unavailable" />;
   const {
     localPrice,
     billingPeriod: { count, unit },

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Tone } from "@/domain/report/report";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText } from "./AppText";
 import { TONE_ICONS } from "./Badge";
@@ -13,6 +14,8 @@ interface NoticeProps {
   tone: Tone;
   title: string;
   message?: string;
+  /** Set for a notice that reports the outcome of an action. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -20,11 +23,13 @@ export function Notice({
   tone,
   title,
   message,
+  isAnnounced,
   action,
 }: NoticeProps): ReactElement {
+  useAnnouncement(isAnnounced ? title : undefined);
   return (
     <Card tone={tone}>
-      <Row gap="md" aria-live="polite" style={flexStyles.alignStart}>
+      <Row gap="md" accessible style={flexStyles.alignStart}>
         <Icon icon={TONE_ICONS[tone]} color={tone} size={22} />
         <Column isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>

@@ -10,6 +10,7 @@ import { flexStyles } from "./Flex";
 
 interface OverlayProps {
   position: "center" | "flex-end";
+  onShow?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -17,6 +18,7 @@ interface OverlayProps {
 /** The modal behind sheets and dialogs. The backdrop and Android's back button close it. */
 export function Overlay({
   position,
+  onShow,
   onClose,
   children,
 }: OverlayProps): ReactElement {
@@ -28,6 +30,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <Pressable

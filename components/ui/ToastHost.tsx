@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from "@/config/theme/metrics";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppStore } from "@/hooks/useAppContext";
 import { createThemedStyles } from "@/hooks/useColors";
 
@@ -22,9 +22,9 @@ export function ToastHost(): ReactElement | null {
   const toast = useAppStore("toast", (state) => state.toast);
   const dismissToast = useAppStore("toast", (state) => state.dismissToast);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => dismissToast(toast),
       toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,

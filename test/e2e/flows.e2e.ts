@@ -167,7 +167,7 @@ test("swiping a History row reveals Delete", async () => {
   await pressControl(page, "History", "tab");
 
   await dragByTouch(getControl(page, /^Lot 1/), { x: -130, y: 0 });
-  await page.getByLabel("Delete").first().tap();
+  await page.getByLabel("Delete").first().click();
   await waitForText(page, "Deleted “Lot 1”");
 
   expect(await listHistoryTitles(page)).toEqual(["Lot 2"]);

@@ -74,6 +74,16 @@ test.each([
   },
 );
 
+test("an approval while Terms is open leaves no Pro screen behind the tool", async () => {
+  await openProScreen("pending");
+  await pressControls("Start trial", "Terms");
+  await advanceTime(PENDING_APPROVAL_MS);
+
+  await pressControls("Back", "Back");
+
+  expectTexts("Is your process capable?");
+});
+
 test("a slow offer appears when it arrives", async () => {
   await openProScreen("slow");
 

@@ -35,6 +35,7 @@ export function LatestResultScreen({
       notice={
         hasSaveFailed && (
           <Notice
+            isAnnounced
             tone="danger"
             title="This result is not saved"
             message="The device may be out of space. Free some and retry, or share the result to keep a copy."
