@@ -10,6 +10,5 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   ios: expo.ios,
   android: { package: expo.android.package },
-  web: { favicon: "../assets/icon.png" },
   experiments: expo.experiments,
 };

@@ -15,7 +15,7 @@ type DraftSource<Draft> = Pick<
 >;
 
 /** The three functions keep their identity, so memoized rows do not re-render. */
-export interface DraftEditor<Draft> extends LabeledDraft<Draft> {
+interface DraftEditor<Draft> extends LabeledDraft<Draft> {
   changeFields: (change: DraftChange<Draft>) => void;
   changeLabel: (label: string) => void;
   /** Sets the label only when it is empty. */

@@ -3,7 +3,7 @@ import { playHaptic } from "@/utils/haptics";
 
 import { useStores } from "./useAppContext";
 
-export interface HistoryActions {
+interface HistoryActions {
   toggleFavorite: (summary: CalculationSummary) => void;
   renameCalculation: (summary: CalculationSummary, title: string) => void;
   deleteCalculation: (summary: CalculationSummary) => void;

@@ -10,7 +10,7 @@ import { HistoryRepository } from "@/services/storage/historyRepository";
 import { encodeRecord, type ReadResult } from "@/services/storage/records";
 import type { TaskQueue } from "@/services/storage/taskQueue";
 
-export interface DeletedCalculation {
+interface DeletedCalculation {
   summary: CalculationSummary;
   encodedPayload: string | null;
 }

@@ -4,7 +4,7 @@ import type { CalculationRun } from "@/domain/history/calculation";
 
 import type { HistoryState } from "./historyStore";
 
-export interface LatestRun {
+interface LatestRun {
   run: CalculationRun;
   title: string;
   /** Null until the save succeeds. */

@@ -15,7 +15,7 @@ interface SwatchProps {
   shape: "line" | "dashedLine" | "dot";
 }
 
-export interface LegendItem extends SwatchProps {
+interface LegendItem extends SwatchProps {
   label: string;
 }
 

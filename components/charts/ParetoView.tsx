@@ -25,7 +25,8 @@ import { createOrdinalTicks, createTicks } from "./ticks";
 const PLOT_TOP = 8;
 const PLOT_BOTTOM = 190;
 const PERCENT_AXIS_WIDTH = 38;
-const BAR_HALF_WIDTH = 0.42;
+const BAR_WIDTH_RATIO = 0.84;
+const MAX_BAR_WIDTH = 72;
 const MIN_MARKER_SPACING = 10;
 const MAX_NAMED_BAR_COUNT = 10;
 /** The count axis ends at the total, unless that would flatten the tallest bar below this share of the plot. */
@@ -45,9 +46,11 @@ function ParetoPlot({
   const plotLeft = measureYAxisWidth(countTicks);
   const plotRight = width - PERCENT_AXIS_WIDTH;
   const x = scaleLinear([0.5, bars.length + 0.5], [plotLeft, plotRight]);
+  const spacing = x(2) - x(1);
+  const halfWidth = Math.min(MAX_BAR_WIDTH, BAR_WIDTH_RATIO * spacing) / 2;
   const shapes = bars.map(({ count, isHighlighted }, index) => ({
-    left: x(index + 1 - BAR_HALF_WIDTH),
-    right: x(index + 1 + BAR_HALF_WIDTH),
+    left: x(index + 1) - halfWidth,
+    right: x(index + 1) + halfWidth,
     top: countY(count),
     isHighlighted,
   }));
@@ -81,7 +84,7 @@ function ParetoPlot({
         80%
       </ChartText>
       <Stroke path={buildLinePath(points)} color="textStrong" width={1.75} />
-      {x(2) - x(1) >= MIN_MARKER_SPACING && (
+      {spacing >= MIN_MARKER_SPACING && (
         <HollowDots points={points} radius={3} color="textStrong" />
       )}
       <ChartText

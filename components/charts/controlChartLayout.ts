@@ -13,7 +13,7 @@ export const LABEL_GAP = 8;
 export const LABEL_LINE_HEIGHT = 13;
 const PLOT_INSET = 8;
 
-export interface LimitLine {
+interface LimitLine {
   name: "UCL" | "CL" | "LCL";
   valueText: string;
   y: number;

@@ -22,7 +22,7 @@ const CURVE_HALF_WIDTH_SIGMAS = 3.5;
 const CURVE_POINT_COUNT = 61;
 const MIN_BAR_SIZE = 2;
 
-export interface HistogramLayout {
+interface HistogramLayout {
   x: Scale;
   plotLeft: number;
   countTicks: Tick[];

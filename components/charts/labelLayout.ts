@@ -42,7 +42,7 @@ export function clampLabelCenter(
   return clampNumber(x, halfWidth, chartWidth - halfWidth);
 }
 
-export interface LabelSpan {
+interface LabelSpan {
   center: number;
   size: number;
 }

@@ -3,7 +3,7 @@ import { area, curveLinear, line, type CurveFactory } from "d3-shape";
 /** Each function draws a whole series as one path, so the element count is independent of the data. */
 export type Point = [x: number, y: number];
 
-export interface Bar {
+interface Bar {
   left: number;
   right: number;
   top: number;

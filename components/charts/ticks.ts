@@ -17,7 +17,7 @@ export interface Tick {
   label: string;
 }
 
-export interface TickFormat {
+interface TickFormat {
   suffix?: string;
   isInteger?: boolean;
 }

@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { FieldError } from "./FieldError";
 import { Input, type InputProps } from "./Input";
 
-const MIN_FIELD_WIDTH = 96;
+const MIN_FIELD_WIDTH = 90;
 
 interface FieldFrameProps {
   label: string;
@@ -34,7 +34,7 @@ export function FieldFrame({
   );
 }
 
-export interface FieldProps extends InputProps {
+interface FieldProps extends InputProps {
   hint?: string;
   error?: string;
 }

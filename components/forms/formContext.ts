@@ -8,7 +8,7 @@ export interface FocusedInput {
   focusNext: () => void;
 }
 
-export interface FormContextValue {
+interface FormContextValue {
   setFocusedInput: (input: FocusedInput) => void;
   /** Registers an error message on screen, and returns the function that unregisters it. */
   registerErrorView: (view: View) => () => void;

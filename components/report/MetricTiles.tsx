@@ -12,13 +12,16 @@ import { useLayout, type Layout } from "@/hooks/useLayout";
 /** The most characters that fit at metric size in a half-width tile, and in a third-width tile. */
 const MAX_HALF_WIDTH_LENGTH = 6;
 const MAX_THIRD_WIDTH_LENGTH = 3;
+/** A longer value needs a row of its own even at the smaller size. */
+const MAX_SHARED_ROW_LENGTH = 10;
 
 function getColumnCount(
   metricCount: number,
   valueLength: number,
   layout: Layout,
 ): number {
-  if (layout.isLargeText) return layout.isWideTablet ? 2 : 1;
+  if (layout.isLargeText || valueLength > MAX_SHARED_ROW_LENGTH)
+    return layout.isWideTablet ? 2 : 1;
   if (layout.isWideTablet) return Math.min(metricCount, 4);
   return metricCount === 3 && valueLength <= MAX_HALF_WIDTH_LENGTH ? 3 : 2;
 }
@@ -41,7 +44,11 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }): ReactElement {
           aria-label={`${label} ${value}, ${caption}`}
           style={[cardStyles.surface, styles.tile]}
         >
-          <AppText variant="captionStrong" color="neutral">
+          <AppText
+            variant="captionStrong"
+            color="neutral"
+            style={columnCount === 3 && styles.label}
+          >
             {label}
           </AppText>
           <AppText variant={valueLength > maxLength ? "title" : "metric"}>
@@ -56,4 +63,5 @@ export function MetricTiles({ metrics }: { metrics: Metric[] }): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 2, padding: 13, borderRadius: RADIUS.tile },
+  label: { flexGrow: 1 },
 });

@@ -68,7 +68,7 @@ export function Header({
           <AppText
             variant="caption"
             color="onBrandMuted"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}

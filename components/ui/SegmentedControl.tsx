@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/config/theme/metrics";
@@ -7,7 +7,9 @@ import { createThemedStyles } from "@/hooks/useColors";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
-export interface Option<Value> {
+const TRACK_PADDING = 2;
+
+interface Option<Value> {
   value: Value;
   label: string;
 }
@@ -26,8 +28,21 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const [width, setWidth] = useState(Infinity);
+  // Segments that do not fit on one line split evenly over two.
+  const isWrapping = options.length * MIN_TOUCH_SIZE > width;
+  const flexBasis = isWrapping
+    ? Math.floor(width / Math.ceil(options.length / 2))
+    : "auto";
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={styles.track}
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width - 2 * TRACK_PADDING)
+      }
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,7 +52,11 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              { flexBasis },
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="control"
@@ -57,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: "row",
     flexWrap: "wrap",
-    padding: 2,
+    padding: TRACK_PADDING,
     borderRadius: RADIUS.control,
     backgroundColor: colors.neutralSurface,
   },
@@ -68,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.transparent,
-    borderRadius: RADIUS.control - 2,
+    borderRadius: RADIUS.control - TRACK_PADDING,
   },
   selected: {
     backgroundColor: colors.selectedSegment,

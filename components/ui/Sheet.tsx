@@ -52,9 +52,7 @@ export function SheetPanel({
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" numberOfLines={3}>
-              {subtitle}
-            </AppText>
+            <AppText variant="caption">{subtitle}</AppText>
           )}
         </Column>
         {!footer && <IconButton icon={X} label="Close" onPress={onClose} />}

@@ -43,7 +43,7 @@ export function createScenario<Draft, Inputs, Outputs>(
   };
 }
 
-export interface InputGenerator<Draft, Inputs, Outputs> {
+interface InputGenerator<Draft, Inputs, Outputs> {
   definition: ToolDefinition<Draft, Inputs, Outputs>;
   generateInputs: (size: InputSize, seed: number) => Inputs;
   generateScenario: (size: InputSize, seed: number) => ToolScenario;

@@ -15,7 +15,7 @@ import {
 /** Messages keyed by field name. */
 export type FieldErrors = Partial<Record<string, string>>;
 
-export interface ParseFailure {
+interface ParseFailure {
   status: "invalid";
   errors: FieldErrors;
 }

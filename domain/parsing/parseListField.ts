@@ -26,7 +26,7 @@ export function describeTooManyValues(valueCount: number): string {
   return `There are ${valueCount} values, and the limit is ${MAX_VALUE_COUNT}. Remove ${valueCount - MAX_VALUE_COUNT}.`;
 }
 
-export function describeInvalidTokens(invalidTokens: InvalidToken[]): string {
+function describeInvalidTokens(invalidTokens: InvalidToken[]): string {
   const items = invalidTokens
     .slice(0, MAX_LISTED_TOKEN_COUNT)
     .map(

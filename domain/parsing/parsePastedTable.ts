@@ -12,7 +12,7 @@ import {
 import { countColumns, readTableNumbers } from "./table/readTableNumbers";
 import { normalizeQuotedCells, type CellTable } from "./table/splitCells";
 
-export type PastedTableResult =
+type PastedTableResult =
   /** `heading` and `rows` describe the default selection. */
   | {
       status: "ok";

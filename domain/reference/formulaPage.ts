@@ -16,7 +16,7 @@ export interface Formula {
   note?: string;
 }
 
-export interface FormulasSection {
+interface FormulasSection {
   kind: "formulas";
   title: string;
   formulas: Formula[];

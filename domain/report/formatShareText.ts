@@ -10,7 +10,7 @@ export interface InputDescription {
   value: string;
 }
 
-export interface ShareContent {
+interface ShareContent {
   title: string;
   subtitle: string;
   report: Report;

@@ -1,4 +1,4 @@
-export interface EmphasizedText {
+interface EmphasizedText {
   emphasized: string;
 }
 

@@ -1,7 +1,7 @@
 import { calculateMean, calculateStandardDeviation } from "./descriptive";
 import { calculateNormalCdf } from "./normalDistribution";
 
-export interface AndersonDarlingResult {
+interface AndersonDarlingResult {
   statistic: number;
   pValue: number;
 }

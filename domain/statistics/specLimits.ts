@@ -5,7 +5,7 @@ export interface SpecLimits {
   upperSpecLimit: number | null;
 }
 
-export interface OutOfSpecValues {
+interface OutOfSpecValues {
   count: { below: number; above: number };
   /** One-based positions in `values`. */
   valueNumbers: number[];

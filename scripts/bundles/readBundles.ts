@@ -4,7 +4,7 @@ import path from "node:path";
 const BUNDLE_DIRECTORY = "dist/_expo/static/js";
 const PLATFORMS = ["ios", "android"];
 
-export interface Bundle {
+interface Bundle {
   platform: string;
   byteCount: number;
   /** Relative to the repository root. */

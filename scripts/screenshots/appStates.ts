@@ -139,7 +139,8 @@ const FAILURE_STATES: ScreenState[] = [
       await page.evaluate(
         "Math.log10 = () => { throw new Error('Injected render failure'); }; null",
       );
-      await pressButtons(page, "New study", "Use sample data");
+      await pressButtons(page, "New study");
+      await fillFields(page, { Measurements: "1 2" });
     },
   },
 ];

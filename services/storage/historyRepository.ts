@@ -29,7 +29,7 @@ const validatePayload = createValidator(
   }),
 );
 
-export interface LoadedHistory {
+interface LoadedHistory {
   summaries: CalculationSummary[];
   unreadableCount: number;
 }

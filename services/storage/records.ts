@@ -7,7 +7,7 @@ export type ReadResult<Value> =
   | { status: "absent" }
   | { status: "unreadable" };
 
-export interface RecordDescriptor<Value> {
+interface RecordDescriptor<Value> {
   key: string;
   /** Throws unless `value` has the record's shape. */
   validate: (value: unknown) => Value;

@@ -6,17 +6,16 @@ import { AppText } from "@/components/ui/AppText";
 import { flexStyles, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { MIN_TOUCH_SIZE, SPACING } from "@/config/theme/metrics";
+import { capitalize } from "@/domain/formatting/phrases";
 import type { CellPosition } from "@/domain/parsing/cellGrid";
 
 import { Input, type InputProps } from "../Input";
 
 export const CELL_MARGIN = 2;
 
-export interface GridColumn extends Pick<
-  InputProps,
-  "kind" | "placeholder" | "maxLength"
-> {
-  /** Follows the row's name in the accessibility label; omitted for a single column. */
+export interface GridColumn {
+  kind: InputProps["kind"];
+  /** Heads the column and follows the row's name in the accessibility label; omitted for a single column. */
   name?: string;
   /** The width relative to other columns; defaults to 1. */
   flex?: number;
@@ -62,38 +61,35 @@ export const CellRow = memo(function CellRow({
       />
     </View>
   );
-  const inputs = columns.map(
-    ({ name, flex = 1, ...inputProps }, columnIndex) => (
-      <View
-        key={columnIndex}
+  const inputs = columns.map(({ name, flex = 1, kind }, columnIndex) => (
+    <View
+      key={columnIndex}
+      style={[
+        styles.cell,
+        cellsPerLine
+          ? { width: `${Math.floor(1000 / cellsPerLine) / 10}%` }
+          : { flex },
+      ]}
+    >
+      <Input
+        kind={kind}
+        placeholder={cellsPerLine && name ? capitalize(name) : undefined}
+        ref={
+          focusRequest?.columnIndex === columnIndex ? requestedInput : undefined
+        }
+        label={name ? `${rowName}, ${name}` : rowName}
+        value={cells[columnIndex] ?? ""}
+        isInvalid={invalidColumnIndices?.includes(columnIndex)}
+        onChangeText={(text) => onChangeCell({ rowIndex, columnIndex }, text)}
+        onNext={() => onNext({ rowIndex, columnIndex })}
         style={[
-          styles.cell,
-          cellsPerLine
-            ? { width: `${Math.floor(1000 / cellsPerLine) / 10}%` }
-            : { flex },
+          styles.input,
+          (cellsPerLine !== undefined || columns.length > 2) &&
+            styles.denseInput,
         ]}
-      >
-        <Input
-          {...inputProps}
-          ref={
-            focusRequest?.columnIndex === columnIndex
-              ? requestedInput
-              : undefined
-          }
-          label={name ? `${rowName}, ${name}` : rowName}
-          value={cells[columnIndex] ?? ""}
-          isInvalid={invalidColumnIndices?.includes(columnIndex)}
-          onChangeText={(text) => onChangeCell({ rowIndex, columnIndex }, text)}
-          onNext={() => onNext({ rowIndex, columnIndex })}
-          style={[
-            styles.input,
-            (cellsPerLine !== undefined || columns.length > 2) &&
-              styles.denseInput,
-          ]}
-        />
-      </View>
-    ),
-  );
+      />
+    </View>
+  ));
 
   if (cellsPerLine !== undefined) {
     return (
@@ -130,9 +126,9 @@ export function ColumnHeaders({
       <AppText variant="caption" style={styles.rowNumber}>
         {rowNoun}
       </AppText>
-      {columns.map(({ placeholder, flex = 1 }, index) => (
+      {columns.map(({ name = "", flex = 1 }, index) => (
         <AppText key={index} variant="caption" align="center" style={{ flex }}>
-          {placeholder}
+          {capitalize(name)}
         </AppText>
       ))}
     </View>

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 
 import { listIndices } from "@/domain/arrays";
-import { capitalize } from "@/domain/formatting/phrases";
 
 import type { GridColumn } from "./CellRow";
 
@@ -15,7 +14,6 @@ export function useNumberColumns(
       listIndices(columnCount).map((index) => ({
         kind: "number",
         name: `${noun} ${index + 1}`,
-        placeholder: `${capitalize(noun)} ${index + 1}`,
       })),
     [columnCount, noun],
   );

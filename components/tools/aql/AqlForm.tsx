@@ -77,7 +77,7 @@ export function AqlForm({
           <Field
             kind="count"
             label="Defects found"
-            placeholder="Leave empty for the plan alone"
+            placeholder="Optional"
             {...bindField("defectCount")}
           />
           {labelField}

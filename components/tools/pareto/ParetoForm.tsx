@@ -26,8 +26,8 @@ import { useClipboard } from "@/hooks/useClipboard";
 import { useUndoToast } from "@/hooks/useUndoToast";
 
 const COLUMNS: GridColumn[] = [
-  { kind: "text", name: "category", placeholder: "Category", flex: 2 },
-  { kind: "count", name: "count", placeholder: "Count" },
+  { kind: "text", name: "category", flex: 1.7 },
+  { kind: "count", name: "count" },
 ];
 
 export function ParetoForm({

@@ -1,4 +1,4 @@
-export interface PercentBar {
+interface PercentBar {
   label: string;
   percent: number;
   valueText: string;

@@ -1,4 +1,4 @@
-export interface CurveAxis {
+interface CurveAxis {
   suffix?: string;
   isInteger?: boolean;
 }

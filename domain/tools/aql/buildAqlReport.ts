@@ -13,6 +13,9 @@ import { emphasizeText } from "@/domain/report/richText";
 import { buildAcceptanceCurveSection } from "./acceptanceCurve";
 import type { AqlInputs, AqlOutputs } from "./aqlSchemas";
 
+/** A longer number does not fit under the sample size. */
+const MAX_CAPTIONED_LOT_SIZE = 9999;
+
 function buildVerdict(
   { lotSize, defectCount }: AqlInputs,
   plan: AqlOutputs,
@@ -72,7 +75,7 @@ function buildNextStep(
       body:
         defectCount === 0
           ? "Return the inspected items to it."
-          : "Take out the defective items that you found first.",
+          : "First take out any defective items that you found.",
     };
   }
   const switchingRules = {
@@ -98,9 +101,10 @@ export function buildPlanMetrics(
     {
       label: "Inspect",
       value: formatCount(plan.sampleSize),
-      caption: plan.isFullInspection
-        ? "the whole lot"
-        : `of ${formatCount(lotSize)}`,
+      caption:
+        lotSize <= MAX_CAPTIONED_LOT_SIZE
+          ? `of ${formatCount(lotSize)}`
+          : "items",
     },
     {
       label: "Accept (Ac)",
@@ -115,10 +119,7 @@ export function buildPlanMetrics(
   ];
 }
 
-export function describeCodeLetter({
-  codeLetter,
-  planLetter,
-}: AqlOutputs): string {
+function describeCodeLetter({ codeLetter, planLetter }: AqlOutputs): string {
   return codeLetter === planLetter
     ? codeLetter
     : `${codeLetter}, arrow to ${planLetter}`;
@@ -133,6 +134,7 @@ function buildLookupTable(
     kind: "table",
     title: "Where the plan comes from",
     rows: [
+      ["Lot size", formatter.formatCount(inputs.lotSize)],
       ["Code letter", describeCodeLetter(plan)],
       ["AQL", applyDecimalMark(inputs.aql, formatter.decimalMark)],
       ["Inspection", `Level ${inputs.inspectionLevel}, ${inputs.severity}`],

@@ -12,7 +12,7 @@ import { jitterTies, passesNormalityTest } from "./normality";
 
 const LAMBDAS = [-2, -1.5, -1, -0.5, 0, 0.5, 1, 1.5, 2];
 
-export interface BoxCoxFit {
+interface BoxCoxFit {
   boxCox: BoxCox;
   transformedValues: number[];
 }

@@ -6,7 +6,7 @@ import type { Interval, PrimaryIndexName } from "./capabilitySchemas";
 
 const CRITICAL_Z = calculateNormalQuantile(0.975);
 
-export interface StudySize {
+interface StudySize {
   valueCount: number;
   subgroupSize: number;
 }

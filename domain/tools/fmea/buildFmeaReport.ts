@@ -35,7 +35,9 @@ function buildRankedItem(risk: Risk): RankedItem {
     title: risk.mode,
     scoreText: `RPN ${risk.rpn}`,
     percent: (100 * risk.rpn) / MAX_RPN,
-    factors: RATING_NAMES.map((name) => `${capitalize(name)} ${risk[name]}`),
+    factors: RATING_NAMES.map(
+      (name) => `${capitalize(name)}\u00A0${risk[name]}`,
+    ),
     details: [
       risk.effect && `Effect: ${risk.effect}`,
       risk.cause && `Cause: ${risk.cause}`,

@@ -7,26 +7,20 @@ import {
   NOT_AVAILABLE,
   type NumberFormatter,
 } from "@/domain/formatting/numberFormatter";
-import {
-  capitalize,
-  formatQuantity,
-  joinWithAnd,
-} from "@/domain/formatting/phrases";
+import { capitalize } from "@/domain/formatting/phrases";
 import type {
   ChartSection,
-  Check,
   MetricsSection,
   Report,
   TableSection,
 } from "@/domain/report/report";
 import { calculateMean } from "@/domain/statistics/descriptive";
 
-import { MARGINAL_PERCENT_RANGE } from "./gageConstants";
+import { MARGINAL_PERCENT_RANGE, MIN_NDC } from "./gageConstants";
+import { buildGageChecks } from "./gageRrChecks";
 import { buildGageNextStep, buildGageVerdict } from "./gageRrConclusion";
 import { OPERATOR_LETTERS } from "./gageRrDraft";
 import type { GageRrInputs, GageRrOutputs } from "./gageRrSchemas";
-
-const MIN_NDC = 5;
 
 const SOURCES = [
   { key: "ev", label: "Equipment (EV)" },
@@ -83,48 +77,6 @@ function buildOperatorSection(
       .join(" "),
     chart: { kind: "series", series },
   };
-}
-
-function buildCategoryCheck({ ndc }: GageRrOutputs): Check {
-  if (ndc === null)
-    return {
-      tone: "neutral",
-      title: "Size groups not counted",
-      detail: "That takes some visible measurement error.",
-    };
-  const groups = `It sorts these parts into ${formatQuantity(ndc, "distinct size group")}`;
-  return ndc >= MIN_NDC
-    ? { tone: "success", title: "It tells parts apart", detail: `${groups}.` }
-    : {
-        tone: "warning",
-        title: "It struggles to tell parts apart",
-        detail: `${groups}; ${MIN_NDC} are needed. Make sure that the parts span the whole process.`,
-      };
-}
-
-function buildRepeatCheck({ wideRanges, isProvisional }: GageRrOutputs): Check {
-  if (wideRanges.length > 0) {
-    const cells = wideRanges.map(
-      ({ partIndex, operatorIndex }) =>
-        `part ${partIndex + 1} by ${OPERATOR_LETTERS[operatorIndex]}`,
-    );
-    return {
-      tone: "warning",
-      title: "Some repeats differ unusually",
-      detail: `Measure again: ${joinWithAnd(cells)}.`,
-    };
-  }
-  return isProvisional
-    ? {
-        tone: "warning",
-        title: "Most repeats are identical",
-        detail: "The gauge’s steps hide its error.",
-      }
-    : {
-        tone: "success",
-        title: "Repeats are consistent",
-        detail: "No operator had an unusual spread on any part.",
-      };
 }
 
 function buildMetrics(
@@ -196,11 +148,7 @@ export function buildGageRrReport(
     sections: [
       buildSourcesSection(outputs, formatter),
       buildMetrics(outputs, formatter),
-      {
-        kind: "checks",
-        title: "Can you trust this study?",
-        checks: [buildCategoryCheck(outputs), buildRepeatCheck(outputs)],
-      },
+      buildGageChecks(measurements.length, outputs),
       buildOperatorSection(measurements, measurement),
     ],
     details: [buildFiguresTable(outputs, measurement)],

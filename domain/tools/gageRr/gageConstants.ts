@@ -24,3 +24,5 @@ export const K2_K3_BY_COUNT: Record<number, number> = {
 
 /** Both edges are marginal. */
 export const MARGINAL_PERCENT_RANGE = { minimum: 10, maximum: 30 };
+
+export const MIN_NDC = 5;

@@ -7,7 +7,7 @@ import { roundHalfUp } from "@/domain/statistics/rounding";
 import { MARGINAL_PERCENT_RANGE } from "./gageConstants";
 import type { GageRrOutputs, GageVerdict } from "./gageRrSchemas";
 
-export const VERDICT_TONES: Record<GageVerdict, Tone> = {
+const VERDICT_TONES: Record<GageVerdict, Tone> = {
   acceptable: "success",
   marginal: "warning",
   unacceptable: "danger",

@@ -21,7 +21,7 @@ interface Bounds {
   upper: number;
 }
 
-export interface Estimate {
+interface Estimate {
   value: number;
   /** Under the null hypothesis. */
   standardError: number;

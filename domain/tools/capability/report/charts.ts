@@ -6,8 +6,8 @@ import { findExtent, type Extent } from "@/domain/statistics/descriptive";
 import { BAND_EDGES, INDEX_DECIMALS } from "../bands";
 import { formatPosition, type Study } from "./study";
 
-const SCALE_MINIMUM = 0.5;
-const SCALE_MAXIMUM = 2.25;
+const SCALE_MINIMUM = 0.6;
+const SCALE_MAXIMUM = 2.2;
 
 export function buildBandScale({
   inputs,
