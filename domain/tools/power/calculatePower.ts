@@ -1,4 +1,4 @@
-import { noncentralt, studentt } from "jstat";
+import { noncentralF, studentt } from "jstat";
 
 import { calculateNormalQuantile } from "@/domain/statistics/normalDistribution";
 
@@ -22,15 +22,10 @@ export function calculatePowerAtSize(
     (Math.abs(meanDifference) / standardDeviation) * Math.sqrt(sampleSize / 2);
   if (noncentrality > MAX_NONCENTRALITY) return 1;
   const criticalValue = studentt.inv(1 - alpha / 2, degreesOfFreedom);
-  const upperTail = noncentralt.sf(
-    criticalValue,
-    degreesOfFreedom,
-    noncentrality,
-  );
-  return Math.min(
-    1,
-    upperTail +
-      noncentralt.cdf(-criticalValue, degreesOfFreedom, noncentrality),
+  // The square of a noncentral t is a noncentral F, which gives both tails in one much faster call.
+  return (
+    1 -
+    noncentralF.cdf(criticalValue ** 2, 1, degreesOfFreedom, noncentrality ** 2)
   );
 }
 
@@ -41,14 +36,6 @@ function approximateSampleSize(
   const z =
     calculateNormalQuantile(1 - alpha / 2) + calculateNormalQuantile(power);
   return Math.ceil(2 * ((z * standardDeviation) / meanDifference) ** 2);
-}
-
-/** True when a group size up to MAX_GROUP_SIZE reaches `power`. The costly exact check runs only near that limit. */
-export function isPowerReachable(design: PowerDesign, power: number): boolean {
-  return (
-    approximateSampleSize(design, power) < 0.99 * MAX_GROUP_SIZE ||
-    calculatePowerAtSize(design, MAX_GROUP_SIZE) >= power
-  );
 }
 
 /** Returns the smallest group size that reaches `power`, or null above MAX_GROUP_SIZE. */

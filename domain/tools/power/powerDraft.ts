@@ -7,7 +7,7 @@ import { DraftReader, type ParseResult } from "@/domain/parsing/draftReader";
 import { readAlpha } from "@/domain/parsing/readAlpha";
 import type { InputDescription } from "@/domain/report/formatShareText";
 
-import { isPowerReachable } from "./calculatePower";
+import { findSampleSize } from "./calculatePower";
 import {
   MAX_GROUP_SIZE,
   MIN_GROUP_SIZE,
@@ -65,7 +65,7 @@ function readPowerTarget(
     POWER_PERCENT_RANGE,
   );
   if (design === null || power === null) return null;
-  if (isPowerReachable(design, power))
+  if (findSampleSize(design, power) !== null)
     return { ...design, kind: "solveSampleSize", power };
   return reader.addError(
     "meanDifference",
