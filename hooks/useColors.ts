@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "@/config/theme/colors";
 
+/** One subscription to the system scheme, at the root, serves every component. */
+export const ColorsContext = createContext(LIGHT_COLORS);
+
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ColorsContext);
 }
 
 /** Builds a style sheet once for each colour scheme, and returns a hook that selects the current one. */

@@ -1,6 +1,7 @@
 import { randomInt, randomLcg } from "d3-random";
 
 import { listIndices, splitIntoChunks } from "@/domain/arrays";
+import { MAX_VALUE_COUNT } from "@/domain/limits";
 import { roundHalfUp } from "@/domain/statistics/rounding";
 import {
   CATEGORIES,
@@ -12,7 +13,10 @@ import {
   type FmeaInputs,
 } from "@/domain/tools/fmea/fmeaSchemas";
 import type { GageRrInputs } from "@/domain/tools/gageRr/gageRrSchemas";
-import type { HypothesisTestInputs } from "@/domain/tools/hypothesisTest/hypothesisTestSchemas";
+import {
+  TEST_KINDS,
+  type HypothesisTestInputs,
+} from "@/domain/tools/hypothesisTest/hypothesisTestSchemas";
 import {
   MAX_PARETO_ROW_COUNT,
   type ParetoInputs,
@@ -117,7 +121,7 @@ export function generateFishboneInputs(
   };
 }
 
-/** `seed` also selects the test; seed 1 gives Welch's test of two lists. */
+/** `seed` also selects the test, except that the largest input is always Welch's test of two lists. */
 export function generateHypothesisTestInputs(
   valueCount: number,
   seed: number,
@@ -166,6 +170,6 @@ export function generateHypothesisTestInputs(
         secondSample: { eventCount: seed % 40, trialCount: 200 },
       },
     ],
-    seed,
+    valueCount === MAX_VALUE_COUNT ? TEST_KINDS.indexOf("welchT") : seed,
   );
 }

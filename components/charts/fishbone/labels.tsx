@@ -77,16 +77,15 @@ export function CauseLabels({
   return (
     <>
       {causes.map((cause, index) => (
-        <View key={index} style={[styles.cause, padding]}>
-          <AppText
-            variant="label"
-            align={align}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.text}
-          >
-            {cause}
-          </AppText>
-        </View>
+        <AppText
+          key={index}
+          variant="label"
+          align={align}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[styles.text, styles.cause, padding]}
+        >
+          {cause}
+        </AppText>
       ))}
     </>
   );
