@@ -12,7 +12,7 @@ export interface ShareRequest {
   anchor: View | null;
 }
 
-/** Everything outside the app's own code. Each entry point and each test builds its own. */
+/** The injected platform dependencies. Each entry point and each test builds its own. */
 export interface Services {
   storage: KeyValueStorage;
   entitlementService: EntitlementService;

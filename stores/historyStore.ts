@@ -10,7 +10,7 @@ import { HistoryRepository } from "@/services/storage/historyRepository";
 import { encodeRecord, type ReadResult } from "@/services/storage/records";
 import type { TaskQueue } from "@/services/storage/taskQueue";
 
-interface DeletedCalculation {
+interface StoredCalculation {
   summary: CalculationSummary;
   encodedPayload: string | null;
 }
@@ -28,8 +28,8 @@ export interface HistoryState {
   /** Resolves with the id of the new record, or of the duplicate that it bumped. */
   saveCalculation: (run: CalculationRun, title: string) => Promise<string>;
   updateCalculation: (id: string, change: SummaryChange) => Promise<void>;
-  deleteCalculation: (id: string) => Promise<DeletedCalculation>;
-  restoreCalculation: (deleted: DeletedCalculation) => Promise<void>;
+  deleteCalculation: (id: string) => Promise<StoredCalculation>;
+  restoreCalculation: (deleted: StoredCalculation) => Promise<void>;
   deleteAllCalculations: () => Promise<void>;
 }
 
@@ -74,7 +74,7 @@ export function createHistoryStore(
     async function insertCalculation({
       summary,
       encodedPayload,
-    }: DeletedCalculation): Promise<void> {
+    }: StoredCalculation): Promise<void> {
       await repository.insertCalculation(summary, encodedPayload);
       upsertSummary(summary);
     }
@@ -140,7 +140,7 @@ export function createHistoryStore(
       return id;
     }
 
-    async function deleteCalculation(id: string): Promise<DeletedCalculation> {
+    async function deleteCalculation(id: string): Promise<StoredCalculation> {
       const summary = getSummary(id);
       const encodedPayload = await repository.removeCalculation(id);
       set({ summaries: omitSummary(id) });

@@ -30,7 +30,7 @@ const MAX_BAR_WIDTH = 72;
 const MIN_MARKER_SPACING = 10;
 const MAX_NAMED_BAR_COUNT = 10;
 /** The count axis ends at the total, unless that would flatten the tallest bar below this share of the plot. */
-const MIN_TALLEST_BAR_SHARE = 0.3;
+const MIN_TALLEST_BAR_FRACTION = 0.3;
 
 function ParetoPlot({
   chart: { bars, totalCount },
@@ -38,7 +38,7 @@ function ParetoPlot({
 }: ChartProps<ParetoChart>): ReactElement {
   const formatter = useNumberFormatter();
   const countY = scaleLinear(
-    [0, Math.min(totalCount, bars[0].count / MIN_TALLEST_BAR_SHARE)],
+    [0, Math.min(totalCount, bars[0].count / MIN_TALLEST_BAR_FRACTION)],
     [PLOT_BOTTOM, PLOT_TOP],
   );
   const percentY = scaleLinear([0, 100], [PLOT_BOTTOM, PLOT_TOP]);

@@ -61,7 +61,7 @@ export function OnboardingPane({
         </BrandPanel>
         <Column
           gap="sm"
-          style={[halfStyle, styles.text, !isCompact && styles.roomyText]}
+          style={[halfStyle, styles.text, !isCompact && styles.minHeightText]}
         >
           <AppText variant={isCompact ? "verdict" : "metric"} role="heading">
             {title}
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   half: { width: "50%" },
   card: { width: "100%", maxWidth: 440 },
   text: { justifyContent: "center" },
-  roomyText: { minHeight: 220 },
+  minHeightText: { minHeight: 220 },
 });

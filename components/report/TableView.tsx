@@ -9,9 +9,9 @@ import {
 import { AppText } from "@/components/ui/AppText";
 import { DividedList } from "@/components/ui/DividedList";
 import { flexStyles, Row } from "@/components/ui/Flex";
+import { DATA_CHARACTER_WIDTH } from "@/config/theme/typography";
 import type { TableSection } from "@/domain/report/report";
 
-const CHARACTER_WIDTH = 8.6;
 /** A longer row label wraps. */
 const MAX_LABEL_LENGTH = 11;
 
@@ -48,7 +48,7 @@ function ColumnTable({
     );
     const width =
       fontScale *
-        CHARACTER_WIDTH *
+        DATA_CHARACTER_WIDTH *
         (index === 0 ? Math.min(length, MAX_LABEL_LENGTH) : length) +
       2;
     return [index === 0 ? styles.labelCell : styles.valueCell, { width }];

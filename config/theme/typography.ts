@@ -86,3 +86,6 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** The average width of a character in a figure at the "data" size. */
+export const DATA_CHARACTER_WIDTH = 8.7;

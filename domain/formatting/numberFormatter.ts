@@ -16,7 +16,7 @@ export interface NumberFormatter {
   /** `percent` is on the scale 0 to 100. */
   formatPercent: (percent: number | null) => string;
   /** A whole percentage for a sentence. It is never rounded to 0% or 100%. */
-  formatShare: (percent: number) => string;
+  formatWholePercent: (percent: number) => string;
   /** Groups thousands; `decimals` defaults to 0. */
   formatCount: (value: number, decimals?: number) => string;
   formatSignificant: (value: number, digitCount: number) => string;
@@ -46,7 +46,7 @@ export function createNumberFormatter(
     return percent === null ? NOT_AVAILABLE : `${formatStatistic(percent)}%`;
   }
 
-  function formatShare(percent: number): string {
+  function formatWholePercent(percent: number): string {
     if (percent > 0 && percent < 1) return "<1%";
     return percent > 99 && percent < 100
       ? ">99%"
@@ -78,7 +78,7 @@ export function createNumberFormatter(
     formatFixed,
     formatStatistic,
     formatPercent,
-    formatShare,
+    formatWholePercent,
     formatCount,
     formatSignificant,
     formatPValue,

@@ -15,7 +15,7 @@ import { RULE_IDS, type RuleId } from "@/domain/statistics/runRules";
 import {
   buildControlChartSections,
   getChartTerms,
-  RULE_DESCRIPTIONS,
+  describeRule,
   type ChartTerms,
 } from "./controlChartSections";
 import type {
@@ -49,7 +49,7 @@ function listSignals(charts: ControlChartPair, terms: ChartTerms): Check[] {
     return RULE_IDS.filter((rule) => violations[rule].length > 0).map(
       (rule) => ({
         tone: "danger",
-        title: `${terms[chartKey].name}: ${rule}, ${RULE_DESCRIPTIONS[rule]}`,
+        title: `${terms[chartKey].name}: ${describeRule(rule)}`,
         detail: `${capitalize(formatNumberedItems(terms.pointNoun, violations[rule], Infinity))}. ${RULE_MEANINGS[chartKey][rule]}`,
       }),
     );
@@ -68,7 +68,7 @@ function buildSignalsSection(
     title: "Rules checked",
     checks: RULE_IDS.map((rule) => ({
       tone: "success",
-      title: `${rule}, ${RULE_DESCRIPTIONS[rule]}`,
+      title: describeRule(rule),
       detail: "None found.",
     })),
   };

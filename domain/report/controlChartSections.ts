@@ -14,7 +14,7 @@ import { RULE_IDS, type RuleId } from "@/domain/statistics/runRules";
 import type { ControlChart } from "./charts/controlChart";
 import type { ChartSection } from "./report";
 
-export const RULE_DESCRIPTIONS: Record<RuleId, string> = {
+const RULE_DESCRIPTIONS: Record<RuleId, string> = {
   R1: "beyond a limit",
   R2: "8 in a row on one side",
   R3: "6 in a row rising or falling",
@@ -55,6 +55,10 @@ const SUBGROUP_TERMS: ChartTerms = {
   },
 };
 
+export function describeRule(rule: RuleId): string {
+  return `${rule}, ${RULE_DESCRIPTIONS[rule]}`;
+}
+
 export function getChartTerms({ subgroupSize }: ControlSeries): ChartTerms {
   return subgroupSize === 1 ? INDIVIDUALS_TERMS : SUBGROUP_TERMS;
 }
@@ -63,7 +67,7 @@ export function getChartTerms({ subgroupSize }: ControlSeries): ChartTerms {
 function describeViolations({ violations, pointNoun }: ControlChart): string[] {
   return RULE_IDS.filter((rule) => violations[rule].length > 0).map(
     (rule) =>
-      `${rule}, ${RULE_DESCRIPTIONS[rule]}: ${formatNumberedItems(pointNoun, violations[rule])}`,
+      `${describeRule(rule)}: ${formatNumberedItems(pointNoun, violations[rule])}`,
   );
 }
 
@@ -75,7 +79,7 @@ export function describePoint(chart: ControlChart, index: number): string {
   );
   return [
     `${capitalize(chart.pointNoun)} ${pointNumber}: ${chart.formatValue(chart.points[index])}`,
-    ...rules.map((rule) => `${rule}, ${RULE_DESCRIPTIONS[rule]}`),
+    ...rules.map(describeRule),
   ].join(" · ");
 }
 

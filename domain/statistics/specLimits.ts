@@ -1,3 +1,7 @@
+import { object, type InferType } from "yup";
+
+import { numberSchema } from "@/domain/schemas";
+
 import { findPointsBeyondLimits } from "./runRules";
 
 export interface SpecLimits {
@@ -5,8 +9,13 @@ export interface SpecLimits {
   upperSpecLimit: number | null;
 }
 
+export const outOfSpecCountSchema = object({
+  below: numberSchema,
+  above: numberSchema,
+}).required();
+
 interface OutOfSpecValues {
-  count: { below: number; above: number };
+  count: InferType<typeof outOfSpecCountSchema>;
   /** One-based positions in `values`. */
   valueNumbers: number[];
 }

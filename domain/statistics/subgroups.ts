@@ -52,3 +52,7 @@ export function estimatePooledSigma(subgroups: number[][]): number {
     );
   return Math.sqrt(calculateMean(subgroups.map(calculateVariance))) / c4;
 }
+
+export function areAllRangesZero(subgroups: number[][]): boolean {
+  return subgroups.every((subgroup) => calculateRange(subgroup) === 0);
+}

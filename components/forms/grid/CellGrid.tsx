@@ -11,6 +11,7 @@ import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import { Pager } from "@/components/ui/Pager";
+import { DATA_CHARACTER_WIDTH } from "@/config/theme/typography";
 import type { CellPosition } from "@/domain/parsing/cellGrid";
 import { usePagination } from "@/hooks/usePagination";
 
@@ -23,7 +24,6 @@ import {
 } from "./CellRow";
 
 const DEFAULT_PAGE_SIZE = 10;
-const DIGIT_WIDTH = 8.8;
 const MIN_CELL_LENGTH = 6;
 
 export interface CellGridHandle {
@@ -60,7 +60,7 @@ function countCellsPerLine(
   );
   const maxCellCount = Math.max(
     1,
-    Math.floor(width / (textLength * DIGIT_WIDTH + 4 * CELL_MARGIN)),
+    Math.floor(width / (textLength * DATA_CHARACTER_WIDTH + 4 * CELL_MARGIN)),
   );
   return Math.ceil(columnCount / Math.ceil(columnCount / maxCellCount));
 }

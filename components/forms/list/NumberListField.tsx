@@ -17,7 +17,8 @@ import { useLayout } from "@/hooks/useLayout";
 
 import { FieldError } from "../FieldError";
 import { Input } from "../Input";
-import { PasteBar, PasteFeedback } from "../paste/PasteControls";
+import { PasteBar } from "../paste/PasteBar";
+import { PasteFeedback } from "../paste/PasteFeedback";
 import { useTablePaste } from "../paste/useTablePaste";
 import type { FieldBinding } from "../toolForm";
 import { CandidateOptions } from "./CandidateOptions";

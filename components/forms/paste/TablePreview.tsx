@@ -9,9 +9,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ColorName } from "@/config/theme/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "@/config/theme/metrics";
+import { DATA_CHARACTER_WIDTH } from "@/config/theme/typography";
 import { listIndices } from "@/domain/arrays";
 import {
-  EMPTY_CELL,
+  getCell,
   type PastedTable,
   type TableCell,
   type TableSelection,
@@ -20,7 +21,6 @@ import { createThemedStyles } from "@/hooks/useColors";
 
 const LEADING_ROW_COUNT = 4;
 const MAX_ROW_COUNT = 16;
-const CHARACTER_WIDTH = 8.6;
 const MAX_COLUMN_WIDTH = 140;
 
 interface TablePreviewProps {
@@ -78,16 +78,16 @@ export function TablePreview({
     rowIndices: initialRowIndices,
     columnIndices,
   });
-  const getCell = (rowIndex: number, columnIndex: number): TableCell =>
-    table.rows[rowIndex][columnIndex] ?? EMPTY_CELL;
   const columns = table.headers.map((header, index) => {
     const length = Math.max(
       header.length,
-      ...previewRows.map((rowIndex) => getCell(rowIndex, index).text.length),
+      ...previewRows.map(
+        (rowIndex) => getCell(table, rowIndex, index).text.length,
+      ),
     );
     const width =
       fontScale *
-      Math.min(MAX_COLUMN_WIDTH, length * CHARACTER_WIDTH + SPACING.md);
+      Math.min(MAX_COLUMN_WIDTH, length * DATA_CHARACTER_WIDTH + SPACING.md);
     return { header, index, width, isSelected: columnIndices.includes(index) };
   });
 
@@ -158,12 +158,12 @@ export function TablePreview({
                   <AppText
                     variant="data"
                     color={getCellColor(
-                      getCell(rowIndex, index),
+                      getCell(table, rowIndex, index),
                       isSelected && isRowSelected,
                     )}
                     numberOfLines={1}
                   >
-                    {getCell(rowIndex, index).text || "—"}
+                    {getCell(table, rowIndex, index).text || "—"}
                   </AppText>
                 </View>
               ))}

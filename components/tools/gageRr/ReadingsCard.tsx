@@ -10,10 +10,8 @@ import {
   type CellGridHandle,
 } from "@/components/forms/grid/CellGrid";
 import { useNumberColumns } from "@/components/forms/grid/useNumberColumns";
-import {
-  PasteBar,
-  PasteFeedback,
-} from "@/components/forms/paste/PasteControls";
+import { PasteBar } from "@/components/forms/paste/PasteBar";
+import { PasteFeedback } from "@/components/forms/paste/PasteFeedback";
 import { useTablePaste } from "@/components/forms/paste/useTablePaste";
 import type { ToolFormProps } from "@/components/forms/toolForm";
 import { Button } from "@/components/ui/Button";
@@ -24,7 +22,7 @@ import {
   setCell,
   type CellPosition,
 } from "@/domain/parsing/cellGrid";
-import { formatCell } from "@/domain/parsing/table/formatCells";
+import { formatCellsAsGrid } from "@/domain/parsing/table/formatCells";
 import {
   OPERATOR_LETTERS,
   parseOperatorGrids,
@@ -63,9 +61,7 @@ export function ReadingsCard({
     hasSubgroups: false,
     findShapeError: (rows) => findPasteShapeError(draft, rows),
     insertCells: (rows) => {
-      const textRows = rows.map((cells) =>
-        cells.map((cell) => formatCell(cell, decimalMark)),
-      );
+      const textRows = formatCellsAsGrid(rows, decimalMark);
       onChange({ grids: pasteReadings(draft, operatorIndex, textRows) });
     },
     undoPaste: grids.flat().every(isBlankRow)

@@ -5,7 +5,7 @@ import type { ToolFormProps } from "@/components/forms/toolForm";
 import { UnitField } from "@/components/forms/UnitField";
 import { Card } from "@/components/ui/Card";
 import { TwoColumns } from "@/components/ui/TwoColumns";
-import type { ImrDraft } from "@/domain/tools/imr/imrDraft";
+import type { ImrDraft } from "@/domain/tools/imr/imrSchemas";
 
 export function ImrForm({
   bindField,

@@ -4,7 +4,7 @@ import { FieldError } from "@/components/forms/FieldError";
 import { CellGrid } from "@/components/forms/grid/CellGrid";
 import type { GridColumn } from "@/components/forms/grid/CellRow";
 import { useRowEditing } from "@/components/forms/grid/useRowEditing";
-import { PasteBar } from "@/components/forms/paste/PasteControls";
+import { PasteBar } from "@/components/forms/paste/PasteBar";
 import { RemovedLinesNotice } from "@/components/forms/paste/RemovedLinesNotice";
 import type { ToolFormProps } from "@/components/forms/toolForm";
 import { Card } from "@/components/ui/Card";

@@ -6,7 +6,7 @@ import { parseNumberList } from "../parseNumberList";
 import type { TableCell } from "./pastedTable";
 
 /** Writes a number with `decimalMark`. Any other cell stays as pasted, so that its field reports it. */
-export function formatCell(
+function formatCell(
   { text, token }: TableCell,
   decimalMark: DecimalMark,
 ): string {
@@ -16,12 +16,10 @@ export function formatCell(
 function formatListCell(cell: TableCell, decimalMark: DecimalMark): string {
   const { text, token } = cell;
   // Without brackets, a list would skip an empty cell and split a cell of two numbers.
-  const wouldPassUnnoticed =
+  const needsBrackets =
     token === null &&
     parseNumberList({ text, decimalMark }).status !== "invalid";
-  return wouldPassUnnoticed
-    ? `[${text || "empty"}]`
-    : formatCell(cell, decimalMark);
+  return needsBrackets ? `[${text || "empty"}]` : formatCell(cell, decimalMark);
 }
 
 export function formatCellsAsList(
@@ -30,5 +28,14 @@ export function formatCellsAsList(
 ): string {
   return joinTokenRows(
     rows.map((cells) => cells.map((cell) => formatListCell(cell, decimalMark))),
+  );
+}
+
+export function formatCellsAsGrid(
+  rows: TableCell[][],
+  decimalMark: DecimalMark,
+): string[][] {
+  return rows.map((cells) =>
+    cells.map((cell) => formatCell(cell, decimalMark)),
   );
 }

@@ -8,7 +8,7 @@ export interface TableCell {
   token: string | null;
 }
 
-export const EMPTY_CELL: TableCell = { text: "", token: null };
+const EMPTY_CELL: TableCell = { text: "", token: null };
 
 export interface PastedTable {
   headingRows: string[][];
@@ -24,6 +24,14 @@ export interface TableSelection {
   columnIndices: number[];
 }
 
+export function getCell(
+  { rows }: PastedTable,
+  rowIndex: number,
+  columnIndex: number,
+): TableCell {
+  return rows[rowIndex][columnIndex] ?? EMPTY_CELL;
+}
+
 function isRowNumberColumn(cells: TableCell[]): boolean {
   return (
     cells.length > 1 &&
@@ -36,9 +44,7 @@ function selectNumericColumns(
   { rowIndices, columnIndices }: TableSelection,
 ): TableSelection {
   const getColumn = (columnIndex: number): TableCell[] =>
-    rowIndices.map(
-      (rowIndex) => table.rows[rowIndex][columnIndex] ?? EMPTY_CELL,
-    );
+    rowIndices.map((rowIndex) => getCell(table, rowIndex, columnIndex));
   const numericIndices = columnIndices.filter((index) =>
     getColumn(index).some(({ token }) => token !== null),
   );
@@ -58,20 +64,20 @@ function selectNumericColumns(
 /** Selects the numeric columns, without row numbers, identifiers and summary rows or columns. */
 export function selectReadings(table: PastedTable): TableSelection {
   const { rows, headers } = table;
-  const everything = {
+  const fullSelection = {
     rowIndices: listIndices(rows.length),
     columnIndices: listIndices(headers.length),
   };
   // In a single column the summary's value is on another line, so its name must stay and be reported.
-  if (headers.length === 1) return selectNumericColumns(table, everything);
+  if (headers.length === 1) return selectNumericColumns(table, fullSelection);
   const selection = selectNumericColumns(table, {
-    rowIndices: everything.rowIndices.filter(
+    rowIndices: fullSelection.rowIndices.filter(
       (index) =>
         !SUMMARY_NAME.test(
           rows[index].find(({ text }) => text !== "")?.text ?? "",
         ),
     ),
-    columnIndices: everything.columnIndices.filter(
+    columnIndices: fullSelection.columnIndices.filter(
       (index) =>
         !SUMMARY_NAME.test(headers[index]) &&
         !IDENTIFIER_HEADER.test(headers[index]),
@@ -79,7 +85,7 @@ export function selectReadings(table: PastedTable): TableSelection {
   });
   return selection.columnIndices.length > 0
     ? selection
-    : selectNumericColumns(table, everything);
+    : selectNumericColumns(table, fullSelection);
 }
 
 /** Returns the selected cells row by row, without the empty cells after the last value. */
@@ -89,9 +95,7 @@ export function getSelectedCells(
 ): TableCell[][] {
   const isFilled = ({ text }: TableCell): boolean => text !== "";
   const rows = rowIndices.map((rowIndex) =>
-    columnIndices.map(
-      (columnIndex) => table.rows[rowIndex][columnIndex] ?? EMPTY_CELL,
-    ),
+    columnIndices.map((columnIndex) => getCell(table, rowIndex, columnIndex)),
   );
   const lastRowIndex = rows.findLastIndex((cells) => cells.some(isFilled));
   if (lastRowIndex === -1) return [];

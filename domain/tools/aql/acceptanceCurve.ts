@@ -62,7 +62,7 @@ export function buildAcceptanceCurveSection(
     ? createBinomialModel(plan)
     : createPoissonModel(plan);
   const percentAtAql = 100 * model.calculateProbability(Number(aql));
-  const markerLabel = `${formatter.formatShare(percentAtAql)} at AQL ${applyDecimalMark(aql, formatter.decimalMark)}`;
+  const markerLabel = `${formatter.formatWholePercent(percentAtAql)} at AQL ${applyDecimalMark(aql, formatter.decimalMark)}`;
   const limitingQuality = formatter.formatSignificant(
     model.calculateQuality(CONSUMER_RISK),
     2,

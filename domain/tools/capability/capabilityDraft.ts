@@ -11,7 +11,10 @@ import { readSpecLimits } from "@/domain/parsing/readSpecLimits";
 import type { InputDescription } from "@/domain/report/formatShareText";
 import { calculateRange } from "@/domain/statistics/descriptive";
 import { findOutOfSpecValues } from "@/domain/statistics/specLimits";
-import { splitIntoSubgroups } from "@/domain/statistics/subgroups";
+import {
+  areAllRangesZero,
+  splitIntoSubgroups,
+} from "@/domain/statistics/subgroups";
 
 import { INDEX_DECIMALS } from "./bands";
 import type {
@@ -43,9 +46,7 @@ function findVariationError(
   }
   if (
     subgroupSize > 1 &&
-    splitIntoSubgroups(values, subgroupSize).every(
-      (subgroup) => calculateRange(subgroup) === 0,
-    )
+    areAllRangesZero(splitIntoSubgroups(values, subgroupSize))
   ) {
     return "The values inside every subgroup are the same. Measure with a finer gauge, or set the subgroup size to 1.";
   }

@@ -8,6 +8,7 @@ import {
   numberSchema,
   textSchema,
 } from "@/domain/schemas";
+import { outOfSpecCountSchema } from "@/domain/statistics/specLimits";
 
 export const REQUIRED_INDICES = [1, 1.33, 1.67, 2] as const;
 
@@ -126,10 +127,7 @@ export const capabilityOutputsSchema = object({
   }).required(),
   expectedPpmWithin: ppmSchema,
   expectedPpmOverall: ppmSchema,
-  outOfSpecCount: object({
-    below: numberSchema,
-    above: numberSchema,
-  }).required(),
+  outOfSpecCount: outOfSpecCountSchema,
   outOfSpecValueNumbers: numberArraySchema,
   isMonotonic: booleanSchema,
   normality: normalitySchema,

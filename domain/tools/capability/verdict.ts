@@ -73,6 +73,14 @@ function getRequirementStatus(
     : "unconfirmed";
 }
 
+/** Cp or Pp, whichever belongs to the primary index. */
+export function getPotentialIndex(
+  { primaryIndexName }: CapabilityInputs,
+  { cp, pp }: Findings,
+): number | null {
+  return primaryIndexName === "cpk" ? cp : pp;
+}
+
 function getProcessAction(
   status: RequirementStatus,
   inputs: CapabilityInputs,
@@ -81,8 +89,7 @@ function getProcessAction(
   if (status === "confirmed") return "maintain";
   if (status === "unconfirmed") return "collectData";
   if (findings.boxCox !== null) return "reduceVariation";
-  const potentialIndex =
-    inputs.primaryIndexName === "cpk" ? findings.cp : findings.pp;
+  const potentialIndex = getPotentialIndex(inputs, findings);
   if (potentialIndex === null) return "shiftMean";
   return meetsRequirement(potentialIndex, inputs.requiredIndex)
     ? "recenter"

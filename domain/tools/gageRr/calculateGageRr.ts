@@ -28,11 +28,11 @@ export function estimateVariation(measurements: number[][][]): Variation {
   const operatorCount = measurements[0].length;
   const trialCount = measurements[0][0].length;
   const cellMeans = measurements.map((cells) => cells.map(calculateMean));
-  const tolerance = getEqualityTolerance(cellMeans.flat());
+  const equalityTolerance = getEqualityTolerance(cellMeans.flat());
 
   function calculateRangeOfMeans(groups: number[][]): number {
     const range = calculateRange(groups.map(calculateMean));
-    return range > tolerance ? range : 0;
+    return range > equalityTolerance ? range : 0;
   }
 
   const ev =

@@ -19,13 +19,20 @@ const VERDICT_TITLES: Record<GageVerdict, string> = {
   unacceptable: "Don’t rely on this gauge yet",
 };
 
+function doVerdictsAgree(
+  verdict: GageVerdict,
+  toleranceVerdict: GageVerdict | null,
+): boolean {
+  return toleranceVerdict === null || toleranceVerdict === verdict;
+}
+
 function selectTitle(
   verdict: GageVerdict,
   { isProvisional, toleranceVerdict }: GageRrOutputs,
 ): string {
   if (verdict !== "acceptable") return VERDICT_TITLES[verdict];
   if (isProvisional) return "It looks good, but the gauge may be too coarse";
-  return (toleranceVerdict ?? verdict) === verdict
+  return doVerdictsAgree(verdict, toleranceVerdict)
     ? VERDICT_TITLES[verdict]
     : "Good for telling parts apart, less so for judging them";
 }
@@ -56,10 +63,9 @@ export function buildGageVerdict(
     };
   }
   const tone = VERDICT_TONES[verdict];
-  const toleranceRemark =
-    (toleranceVerdict ?? verdict) === verdict
-      ? ""
-      : ` Against the tolerance it is ${toleranceVerdict}.`;
+  const toleranceRemark = doVerdictsAgree(verdict, toleranceVerdict)
+    ? ""
+    : ` Against the tolerance it is ${toleranceVerdict}.`;
   return {
     appearance: isProvisional ? "provisional" : "figure",
     badge: isProvisional
@@ -95,7 +101,7 @@ export function buildGageNextStep({
       body: "Most repeats were identical. Use a gauge with one more digit, and write it down.",
     };
   }
-  if (verdict === "acceptable" && (toleranceVerdict ?? verdict) === verdict) {
+  if (verdict === "acceptable" && doVerdictsAgree(verdict, toleranceVerdict)) {
     return {
       kind: "proceed",
       title: "Put the gauge to work",

@@ -6,6 +6,7 @@ import {
   numberSchema,
   textSchema,
 } from "@/domain/schemas";
+import { outOfSpecCountSchema } from "@/domain/statistics/specLimits";
 
 export const histogramDraftSchema = object({
   values: textSchema,
@@ -32,10 +33,7 @@ export const histogramOutputsSchema = object({
   standardDeviation: numberSchema,
   minimum: numberSchema,
   maximum: numberSchema,
-  outOfSpecCount: object({
-    below: numberSchema,
-    above: numberSchema,
-  }).required(),
+  outOfSpecCount: outOfSpecCountSchema,
 });
 
 export type HistogramDraft = InferType<typeof histogramDraftSchema>;

@@ -59,7 +59,7 @@ function buildMetrics(
   formatter: NumberFormatter,
 ): Metric[] {
   const { degreesOfFreedom } = outputs;
-  const isWhole =
+  const isInteger =
     degreesOfFreedom !== null && Number.isInteger(degreesOfFreedom);
   return [
     {
@@ -69,7 +69,7 @@ function buildMetrics(
     },
     {
       label: "df",
-      value: isWhole
+      value: isInteger
         ? formatter.formatCount(degreesOfFreedom)
         : formatter.formatStatistic(degreesOfFreedom),
       caption: "Degrees of freedom",

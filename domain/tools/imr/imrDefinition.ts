@@ -9,16 +9,14 @@ import {
 import type { ToolDefinition } from "@/domain/tools/toolDefinition";
 
 import { calculateImr } from "./calculateImr";
+import { describeImrDraft, formatImrDraft, parseImrDraft } from "./imrDraft";
+import { IMR_FORMULA_PAGE } from "./imrFormulas";
 import {
-  describeImrDraft,
-  formatImrDraft,
   imrDraftSchema,
   imrInputsSchema,
-  parseImrDraft,
   type ImrDraft,
   type ImrInputs,
-} from "./imrDraft";
-import { IMR_FORMULA_PAGE } from "./imrFormulas";
+} from "./imrSchemas";
 
 export const imrDefinition: ToolDefinition<
   ImrDraft,

@@ -1,23 +1,13 @@
-import { object, type InferType } from "yup";
-
 import type { DecimalMark } from "@/domain/formatting/decimalMark";
 import { formatDraftList } from "@/domain/formatting/draftText";
 import { DraftReader, type ParseResult } from "@/domain/parsing/draftReader";
 import { NO_VARIATION_MESSAGE } from "@/domain/parsing/parseListField";
 import type { InputDescription } from "@/domain/report/formatShareText";
-import { numberArraySchema, textSchema } from "@/domain/schemas";
 import { calculateRange } from "@/domain/statistics/descriptive";
 
+import type { ImrDraft, ImrInputs } from "./imrSchemas";
+
 const MIN_VALUE_COUNT = 3;
-
-export const imrDraftSchema = object({ values: textSchema, unit: textSchema });
-export const imrInputsSchema = object({
-  values: numberArraySchema,
-  unit: textSchema,
-});
-
-export type ImrDraft = InferType<typeof imrDraftSchema>;
-export type ImrInputs = InferType<typeof imrInputsSchema>;
 
 export function parseImrDraft(
   draft: ImrDraft,

@@ -148,7 +148,7 @@ function buildFactorSection(
       ring: {
         label: "OEE",
         percent: 100 * oee,
-        valueText: formatter.formatShare(100 * oee),
+        valueText: formatter.formatWholePercent(100 * oee),
       },
     },
   };

@@ -17,15 +17,15 @@ import type { ParetoInputs, ParetoOutputs } from "./paretoSchemas";
 
 const MAX_NAMED_CATEGORY_COUNT = 3;
 /** When more than this share of the categories is needed to reach 80%, they are not a vital few. */
-const MAX_VITAL_SHARE = 0.6;
+const MAX_VITAL_FRACTION = 0.6;
 
 function buildConclusion(
   { bars, totalCount }: ParetoOutputs,
   formatter: NumberFormatter,
 ): Conclusion {
-  const { formatCount, formatShare } = formatter;
+  const { formatCount, formatWholePercent } = formatter;
   const leadingBars = bars.filter(({ isHighlighted }) => isHighlighted);
-  const share = formatShare(
+  const share = formatWholePercent(
     leadingBars[leadingBars.length - 1].cumulativePercent,
   );
   const names = leadingBars
@@ -35,7 +35,7 @@ function buildConclusion(
     names.push(`${leadingBars.length - names.length} more`);
   const isFlat =
     2 * bars[0].count < totalCount &&
-    leadingBars.length > MAX_VITAL_SHARE * bars.length;
+    leadingBars.length > MAX_VITAL_FRACTION * bars.length;
   return {
     verdict: {
       appearance: "figure",
@@ -55,7 +55,7 @@ function buildConclusion(
       : {
           kind: "reduce",
           title: "Start with the tallest bar",
-          body: `Removing “${bars[0].category}” alone would cut the total by ${formatShare(bars[0].cumulativePercent)}. Count again after the fix.`,
+          body: `Removing “${bars[0].category}” alone would cut the total by ${formatWholePercent(bars[0].cumulativePercent)}. Count again after the fix.`,
         },
   };
 }

@@ -21,7 +21,7 @@ function explainGap(
   formatter: NumberFormatter,
 ): string {
   const gapPercent = 100 * (sigmaOverall / sigmaWithin - 1);
-  const gapText = formatter.formatShare(Math.abs(gapPercent));
+  const gapText = formatter.formatWholePercent(Math.abs(gapPercent));
   if (Math.abs(gapPercent) < MIN_NOTABLE_GAP_PERCENT) {
     return "The two are close, so nearly all of the variation is from one part to the next. Holding the average steadier would gain little.";
   }

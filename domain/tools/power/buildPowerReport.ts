@@ -123,7 +123,7 @@ export function buildPowerReport(
   // Rounded down, so that a power below a threshold is never quoted as reaching it.
   const quotedPercent =
     power > 0.995 ? MAX_QUOTED_PERCENT : Math.floor(100 * power);
-  const powerText = formatter.formatShare(quotedPercent);
+  const powerText = formatter.formatWholePercent(quotedPercent);
   const sizeText = formatter.formatCount(sampleSize);
   const isAdequate = power >= CONVENTIONAL_POWER;
   const isSizeSolved = inputs.kind === "solveSampleSize";
@@ -150,7 +150,7 @@ export function buildPowerReport(
       sentence: [
         `If the averages really differ by ${appendUnit(formatExact(Math.abs(inputs.meanDifference)))}, the test will `,
         emphasizeText(`find it ${powerText} of the time`),
-        ` and miss it ${formatter.formatShare(100 - quotedPercent)} of the time.`,
+        ` and miss it ${formatter.formatWholePercent(100 - quotedPercent)} of the time.`,
       ],
     },
     nextStep: buildNextStep(inputs, outputs, formatter),

@@ -18,7 +18,7 @@ import { formatDpmo, formatYield } from "./formatRates";
 import type { SigmaLevelInputs, SigmaLevelOutputs } from "./sigmaLevelSchemas";
 
 const SCALE_LEVELS = [1, 2, 3, 4, 5, 6];
-const TOP_LEVEL = 6;
+const MAX_SCALE_LEVEL = 6;
 /** Above this DPMO, "1 in N" reads worse than a percentage. */
 const MAX_RATIO_DPMO = 100_000;
 
@@ -37,7 +37,7 @@ function buildScale(
         { from: 1, to: 3, grade: "poor" },
         { from: 3, to: 4, grade: "fair" },
         { from: 4, to: 5, grade: "good" },
-        { from: 5, to: TOP_LEVEL, grade: "best" },
+        { from: 5, to: MAX_SCALE_LEVEL, grade: "best" },
       ],
       ticks: SCALE_LEVELS.map((value) => ({
         value,
@@ -57,7 +57,7 @@ function buildImprovementStep(
   formatter: NumberFormatter,
 ): NextStep {
   const nextLevel = Math.max(1, Math.floor(roundHalfUp(sigmaLevel, 2)) + 1);
-  if (nextLevel > TOP_LEVEL) {
+  if (nextLevel > MAX_SCALE_LEVEL) {
     return {
       kind: "monitor",
       title: "Hold this level",
@@ -67,7 +67,7 @@ function buildImprovementStep(
   const nextDpmo = convertSigmaToDpmo(nextLevel, hasSigmaShift);
   return {
     kind: "reduce",
-    title: `Cut defects by ${formatter.formatShare(100 * (1 - nextDpmo / dpmo))} to reach ${nextLevel}σ`,
+    title: `Cut defects by ${formatter.formatWholePercent(100 * (1 - nextDpmo / dpmo))} to reach ${nextLevel}σ`,
     body: `That means going from ${formatDpmo(dpmo, formatter)} to ${formatDpmo(nextDpmo, formatter)} defects per million. Start with the most common one.`,
   };
 }
@@ -89,7 +89,7 @@ function concludeFromLevel(
       badge: { label: `${formatDpmo(dpmo, formatter)} DPMO`, tone: "neutral" },
       title:
         dpmo > MAX_RATIO_DPMO
-          ? `Defects in ${formatter.formatShare(dpmo / 1e4)} of opportunities`
+          ? `Defects in ${formatter.formatWholePercent(dpmo / 1e4)} of opportunities`
           : `${ratioText} opportunities`,
       sentence: [
         "That is ",

@@ -14,13 +14,15 @@ import {
   describeXbarRDraft,
   formatXbarRDraft,
   parseXbarRDraft,
+} from "./xbarRDraft";
+import { XBAR_R_FORMULA_PAGE } from "./xbarRFormulas";
+import { XBAR_R_SAMPLE_INPUTS } from "./xbarRSample";
+import {
   xbarRDraftSchema,
   xbarRInputsSchema,
   type XbarRDraft,
   type XbarRInputs,
-} from "./xbarRDraft";
-import { XBAR_R_FORMULA_PAGE } from "./xbarRFormulas";
-import { XBAR_R_SAMPLE_INPUTS } from "./xbarRSample";
+} from "./xbarRSchemas";
 
 export const xbarRDefinition: ToolDefinition<
   XbarRDraft,

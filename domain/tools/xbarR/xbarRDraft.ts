@@ -1,5 +1,3 @@
-import { object, type InferType } from "yup";
-
 import type { DecimalMark } from "@/domain/formatting/decimalMark";
 import { formatDraftGrid, joinTokenRows } from "@/domain/formatting/draftText";
 import { MAX_VALUE_COUNT } from "@/domain/limits";
@@ -11,30 +9,12 @@ import {
   type NumberGrid,
 } from "@/domain/parsing/parseNumberGrid";
 import type { InputDescription } from "@/domain/report/formatShareText";
-import {
-  numberGridSchema,
-  numberSchema,
-  textGridSchema,
-  textSchema,
-} from "@/domain/schemas";
-import { calculateRange } from "@/domain/statistics/descriptive";
+import { areAllRangesZero } from "@/domain/statistics/subgroups";
+
+import type { XbarRDraft, XbarRInputs } from "./xbarRSchemas";
 
 export const MIN_SUBGROUP_SIZE = 2;
 const MIN_SUBGROUP_COUNT = 2;
-
-/** A row keeps its cells beyond `subgroupSize`, so resizing loses nothing. */
-export const xbarRDraftSchema = object({
-  subgroupSize: numberSchema,
-  rows: textGridSchema,
-  unit: textSchema,
-});
-export const xbarRInputsSchema = object({
-  subgroups: numberGridSchema,
-  unit: textSchema,
-});
-
-export type XbarRDraft = InferType<typeof xbarRDraftSchema>;
-export type XbarRInputs = InferType<typeof xbarRInputsSchema>;
 
 /** Returns the rows up to the last one with a visible entry. */
 export function getUsedRows({ rows, subgroupSize }: XbarRDraft): string[][] {
@@ -64,7 +44,7 @@ function findGridError({ values, invalidCells }: NumberGrid): string | null {
     return `Enter at least ${MIN_SUBGROUP_COUNT} subgroups.`;
   const valueCount = values.length * values[0].length;
   if (valueCount > MAX_VALUE_COUNT) return describeTooManyValues(valueCount);
-  if (values.every((subgroup) => calculateRange(subgroup) === 0)) {
+  if (areAllRangesZero(values)) {
     return "The values inside every subgroup are the same. Measure with a finer gauge, or use I-MR.";
   }
   return null;

@@ -1,4 +1,4 @@
-import type { XbarRInputs } from "./xbarRDraft";
+import type { XbarRInputs } from "./xbarRSchemas";
 
 /** Generated fill weights with one shifted subgroup. */
 export const XBAR_R_SAMPLE_INPUTS: XbarRInputs = {

@@ -22,7 +22,7 @@ function describeStableStudy(
   charts: ControlChartPair,
 ): string {
   const { subgroupSize } = inputs;
-  const extent = formatQuantity(
+  const pointCountText = formatQuantity(
     Math.floor(outputs.valueCount / subgroupSize),
     subgroupSize === 1 ? "reading" : "subgroup",
   );
@@ -33,7 +33,7 @@ function describeStableStudy(
     flaggedCount === 0
       ? ""
       : ` The charts show ${formatQuantity(flaggedCount, "red point")}; so few are expected by chance.`;
-  return `No drift or stray values in ${extent}.${flagRemark}`;
+  return `No drift or stray values in ${pointCountText}.${flagRemark}`;
 }
 
 function describeUnstableStudy(study: Study): string {

@@ -2,7 +2,7 @@ import type { RichText } from "@/domain/report/richText";
 
 import { classifyIndex, meetsRequirement, roundIndex } from "../bands";
 import type { LimitSide } from "../capabilitySchemas";
-import { MIN_CONFIRMING_VALUE_COUNT } from "../verdict";
+import { getPotentialIndex, MIN_CONFIRMING_VALUE_COUNT } from "../verdict";
 import {
   describeForecast,
   describeMeanOutsideLimit,
@@ -43,8 +43,7 @@ interface Tolerance {
 
 function getTolerance({ inputs, outputs }: Study): Tolerance | null {
   const { lowerSpecLimit: lowerLimit, upperSpecLimit: upperLimit } = inputs;
-  const centeredIndex =
-    inputs.primaryIndexName === "cpk" ? outputs.cp : outputs.pp;
+  const centeredIndex = getPotentialIndex(inputs, outputs);
   if (lowerLimit === null || upperLimit === null || centeredIndex === null)
     return null;
   return {

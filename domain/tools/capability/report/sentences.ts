@@ -7,7 +7,7 @@ import type { ExpectedPpm, LimitSide } from "../capabilitySchemas";
 import { formatPosition, type Study } from "./study";
 
 /** A forecast names one limit when that tail holds at least this share of the total. */
-const DOMINANT_TAIL_SHARE = 0.99;
+const DOMINANT_TAIL_FRACTION = 0.99;
 
 const BEYOND_LIMIT_PHRASES: Record<LimitSide, string> = {
   lower: "below the lower limit",
@@ -15,8 +15,10 @@ const BEYOND_LIMIT_PHRASES: Record<LimitSide, string> = {
 };
 
 function describeTail({ below, above, total }: ExpectedPpm): string {
-  if (above >= DOMINANT_TAIL_SHARE * total) return BEYOND_LIMIT_PHRASES.upper;
-  if (below >= DOMINANT_TAIL_SHARE * total) return BEYOND_LIMIT_PHRASES.lower;
+  if (above >= DOMINANT_TAIL_FRACTION * total)
+    return BEYOND_LIMIT_PHRASES.upper;
+  if (below >= DOMINANT_TAIL_FRACTION * total)
+    return BEYOND_LIMIT_PHRASES.lower;
   return "outside the limits";
 }
 

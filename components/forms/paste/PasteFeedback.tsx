@@ -1,10 +1,6 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactElement } from "react";
 
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Column, Row } from "@/components/ui/Flex";
 import { Overlay } from "@/components/ui/Overlay";
 import { SheetPanel } from "@/components/ui/Sheet";
 import { listReadingTokens } from "@/domain/parsing/parsePastedTable";
@@ -14,38 +10,6 @@ import { CandidateOptions } from "../list/CandidateOptions";
 import { ColumnPicker } from "./ColumnPicker";
 import { RemovedLinesNotice } from "./RemovedLinesNotice";
 import type { TablePaste } from "./useTablePaste";
-
-interface PasteBarProps {
-  status: ReactNode;
-  targetName: string;
-  onPaste: () => void;
-}
-
-/** What a list or grid holds, beside its Paste button. */
-export function PasteBar({
-  status,
-  targetName,
-  onPaste,
-}: PasteBarProps): ReactElement {
-  return (
-    <Row gap="md" style={styles.bar}>
-      <Column isFlexible gap="xs">
-        {typeof status === "string" ? (
-          <AppText variant="caption">{status}</AppText>
-        ) : (
-          status
-        )}
-      </Column>
-      <Button
-        variant="link"
-        icon={ClipboardPaste}
-        label="Paste"
-        accessibilityLabel={`Paste ${targetName}`}
-        onPress={onPaste}
-      />
-    </Row>
-  );
-}
 
 export function PasteFeedback({
   paste,
@@ -108,5 +72,3 @@ export function PasteFeedback({
       );
   }
 }
-
-const styles = StyleSheet.create({ bar: { marginVertical: -4 } });
