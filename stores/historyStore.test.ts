@@ -1,3 +1,4 @@
+import { INPUT_GENERATORS } from "@/dev/data/inputGenerators";
 import { createNodeServices } from "@/dev/fakes/createNodeServices";
 import { MemoryStorage } from "@/dev/fakes/memoryStorage";
 import {
@@ -39,6 +40,16 @@ test("only the tool's most recent record counts as a duplicate", async () => {
   expect(
     await saveRuns(createRun("Lot A"), createRun("Lot B"), createRun("Lot A")),
   ).toHaveLength(3);
+});
+
+test("a bumped record moves above a newer record of another tool", async () => {
+  const summaries = await saveRuns(
+    createRun(),
+    INPUT_GENERATORS.oee.runSample(),
+    createRun(),
+  );
+
+  expect(summaries.map(({ toolId }) => toolId)).toEqual(["capability", "oee"]);
 });
 
 test("a bumped record changes only its updatedAt", async () => {

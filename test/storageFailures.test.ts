@@ -120,6 +120,16 @@ describe.each([
   });
 });
 
+test("a failed star is not shown as a favourite", async () => {
+  const history = await openHistory(
+    Object.assign(new MemoryStorage(ENTRIES), { remainingWriteCount: 0 }),
+  );
+
+  await Promise.allSettled([OPERATIONS.star(history.getState())]);
+
+  expect(history.getState().summaries[0].isFavorite).toBe(false);
+});
+
 test("history loads on retry after a failed read", async () => {
   const storage = Object.assign(new MemoryStorage(ENTRIES), {
     isReadFailing: true,

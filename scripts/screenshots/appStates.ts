@@ -3,6 +3,7 @@ import type { Page } from "playwright-core";
 import { INPUT_GENERATORS } from "@/dev/data/inputGenerators";
 import {
   buildHistoryEntries,
+  buildProEntries,
   buildSettingsEntry,
 } from "@/dev/data/storedEntries";
 import { TOOL_IDS } from "@/domain/tools/toolId";
@@ -14,6 +15,7 @@ import {
   getControl,
   pressButtons,
   pressControl,
+  waitForText,
 } from "../preview/pageActions";
 import type { ScreenState } from "./screenState";
 
@@ -123,15 +125,27 @@ const HISTORY_STATES: ScreenState[] = [
   },
 ];
 
+async function failWrites(page: Page, ...buttonNames: string[]): Promise<void> {
+  await page.evaluate(
+    "Storage.prototype.setItem = () => { throw new Error('Injected write failure'); }; null",
+  );
+  await pressButtons(page, ...buttonNames);
+  await waitForText(page, /not (being )?saved/);
+}
+
 const FAILURE_STATES: ScreenState[] = [
   {
     name: "result-not-saved",
-    navigate: async (page) => {
-      await page.evaluate(
-        "Storage.prototype.setItem = () => { throw new Error('Injected write failure'); }; null",
-      );
-      await pressButtons(page, "Try a sample");
-    },
+    navigate: (page) => failWrites(page, "Try a sample"),
+  },
+  {
+    name: "draft-not-saved",
+    navigate: (page) => failWrites(page, "New study", "Use sample data"),
+  },
+  {
+    name: "settings-unreadable",
+    entries: { ...buildProEntries(), settings: "{" },
+    navigate: (page) => openTab(page, "Settings"),
   },
   {
     name: "unexpected-error",

@@ -38,14 +38,22 @@ const OEE_FIELDS = {
   "Good count": "665",
 };
 
-test("check 1, empty history: onboarding leads to the empty state without a paywall", async () => {
-  const { services } = await launchApp({}, { storage: new MemoryStorage() });
-  const getOffer = jest.spyOn(services.entitlementService, "getOffer");
+describe("check 1, empty history", () => {
+  let getOffer;
 
-  await pressControls("Next", "Next", "Start", "History");
+  beforeEach(async () => {
+    const { services } = await launchApp({}, { storage: new MemoryStorage() });
+    getOffer = jest.spyOn(services.entitlementService, "getOffer");
+    await pressControls("Next", "Next", "Start", "History");
+  });
 
-  expectTexts(EMPTY_HISTORY_TEXT);
-  expect(getOffer).not.toHaveBeenCalled();
+  test("History shows its empty state after onboarding", () => {
+    expectTexts(EMPTY_HISTORY_TEXT);
+  });
+
+  test("no paywall requested an offer", () => {
+    expect(getOffer).not.toHaveBeenCalled();
+  });
 });
 
 test("check 2, Cp/Cpk: five values show four indices and a band", async () => {
