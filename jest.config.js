@@ -43,6 +43,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite loads the whole app; recycling workers bounds their heap.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       displayName: "node",
