@@ -69,6 +69,7 @@ export function findCellTables(
     commaTokens.every((token) => readDecimalCommaToken(token) !== null);
   // "x1,x2" suggests CSV; "Diameter, mm" and "±0,05" do not.
   const hasCsvHeader = hasMatchingHeader && /,[^\s\d]/.test(headerLine);
-  if (hasCsvHeader === isDeviceFormat) return [...spaceTables, commaTable];
-  return isDeviceFormat ? spaceTables : [commaTable];
+  if (hasCsvHeader && !isDeviceFormat) return [commaTable];
+  if (isDeviceFormat && !hasCsvHeader) return spaceTables;
+  return [...spaceTables, commaTable];
 }

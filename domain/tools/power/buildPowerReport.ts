@@ -22,6 +22,8 @@ const POINT_COUNT = 11;
 const MIN_AXIS_END = 12;
 /** Power is below 1 for every finite sample, even where it is computed as 1. */
 const MAX_QUOTED_PERCENT = 99.9;
+/** A power above this is quoted as ">99%". */
+const NEAR_CERTAIN_POWER = 0.995;
 
 function buildNextStep(
   inputs: PowerInputs,
@@ -122,7 +124,7 @@ export function buildPowerReport(
   );
   // Rounded down, so that a power below a threshold is never quoted as reaching it.
   const quotedPercent =
-    power > 0.995 ? MAX_QUOTED_PERCENT : Math.floor(100 * power);
+    power > NEAR_CERTAIN_POWER ? MAX_QUOTED_PERCENT : Math.floor(100 * power);
   const powerText = formatter.formatWholePercent(quotedPercent);
   const sizeText = formatter.formatCount(sampleSize);
   const isAdequate = power >= CONVENTIONAL_POWER;
